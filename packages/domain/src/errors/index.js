@@ -1,0 +1,2 @@
+export {ApiError} from './ApiError.js';
+export {ERROR_STATUSES} from './errorStatuses.js';

@@ -1,0 +1,3 @@
+export * from './fields.js';
+export * from './pageQuerySchema.js';
+export * from './validateInput.js';

@@ -1,0 +1,65 @@
+/**
+ * Samples an RGB image bilinearly, without antialiasing, as the networks' training did.
+ * `transform` maps the output pixel (column, row) to the source position
+ * (a * column - b * row + x, b * column + a * row + y). Positions outside repeat the border.
+ * Returns planes of 0..255 that are views of one planar BGR array, `bgr`.
+ */
+export function warpImage(image, transform, outputWidth, outputHeight = outputWidth) {
+  const {pixels, width, height} = image;
+  const {a, b, x, y} = transform;
+  const planeSize = outputWidth * outputHeight;
+  const bgr = new Float32Array(3 * planeSize);
+
+  for (let row = 0; row < outputHeight; row++) {
+    for (let column = 0; column < outputWidth; column++) {
+      const sourceX = Math.min(Math.max(a * column - b * row + x, 0), width - 1);
+      const sourceY = Math.min(Math.max(b * column + a * row + y, 0), height - 1);
+      const left = Math.floor(sourceX);
+      const top = Math.floor(sourceY);
+      const weightX = sourceX - left;
+      const weightY = sourceY - top;
+      const stepX = left < width - 1 ? 3 : 0;
+      const stepY = top < height - 1 ? 3 * width : 0;
+
+      for (let channel = 0; channel < 3; channel++) {
+        const upperIndex = 3 * (top * width + left) + channel;
+        const lowerIndex = upperIndex + stepY;
+        const upper = interpolate(pixels[upperIndex], pixels[upperIndex + stepX], weightX);
+        const lower = interpolate(pixels[lowerIndex], pixels[lowerIndex + stepX], weightX);
+        bgr[(2 - channel) * planeSize + row * outputWidth + column] = interpolate(
+          upper,
+          lower,
+          weightY,
+        );
+      }
+    }
+  }
+
+  return {
+    bgr,
+    blue: bgr.subarray(0, planeSize),
+    green: bgr.subarray(planeSize, 2 * planeSize),
+    red: bgr.subarray(2 * planeSize),
+  };
+}
+
+function interpolate(from, to, weight) {
+  return from + (to - from) * weight;
+}
+
+/** Scales the region that starts at (`left`, `top`) and is `width` pixels wide to the output size. */
+export function cropImage(image, {left, top, width}, outputWidth, outputHeight) {
+  const scale = width / outputWidth;
+  const pixelCentreOffset = (scale - 1) / 2;
+  const transform = {a: scale, b: 0, x: left + pixelCentreOffset, y: top + pixelCentreOffset};
+  return warpImage(image, transform, outputWidth, outputHeight);
+}
+
+/** Rec. 601 luma, 0..255. */
+export function computeLuma({red, green, blue}) {
+  const luma = new Float32Array(red.length);
+  for (let index = 0; index < luma.length; index++) {
+    luma[index] = 0.299 * red[index] + 0.587 * green[index] + 0.114 * blue[index];
+  }
+  return luma;
+}

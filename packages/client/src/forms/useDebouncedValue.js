@@ -1,0 +1,11 @@
+import {useEffect, useState} from 'react';
+
+export function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    if (Object.is(value, debouncedValue)) return undefined;
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, debouncedValue, delayMs]);
+  return debouncedValue;
+}

@@ -1,0 +1,2 @@
+export {getMenuSections, getTabs} from './menu.js';
+export {getTargetScreen} from './getTargetScreen.js';

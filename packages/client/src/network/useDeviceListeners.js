@@ -1,0 +1,30 @@
+import {useEffect} from 'react';
+import {useStore} from 'react-redux';
+import {api} from '../api/index.js';
+import {useServices} from '../services/index.js';
+import {connectivityChanged, selectIsOnline} from './networkSlice.js';
+
+export const selectIsAppActive = state => state[api.reducerPath].config.focused;
+
+/** Reports connectivity and foreground changes to the store, which refetches on either. */
+export function useDeviceListeners() {
+  const {dispatch, getState} = useStore();
+  const {network, appState} = useServices();
+
+  useEffect(() => {
+    const {onOnline, onOffline} = api.internalActions;
+    return network.subscribe(isOnline => {
+      if (isOnline === selectIsOnline(getState())) return;
+      dispatch(connectivityChanged(isOnline));
+      dispatch(isOnline ? onOnline() : onOffline());
+    });
+  }, [network, dispatch, getState]);
+
+  useEffect(() => {
+    const {onFocus, onFocusLost} = api.internalActions;
+    return appState.subscribe(isActive => {
+      if (isActive !== selectIsAppActive(getState()))
+        dispatch(isActive ? onFocus() : onFocusLost());
+    });
+  }, [appState, dispatch, getState]);
+}

@@ -1,0 +1,3 @@
+export const offlineReducer = (state = {}) => state;
+
+export function useOfflineSync() {}

@@ -1,0 +1,2 @@
+export {ServicesContext, useServices} from './useServices.js';
+export {useToast} from './useToast.js';

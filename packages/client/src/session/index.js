@@ -1,0 +1,12 @@
+export {getAccountStage, selectAccountStage} from './accountStage.js';
+export {selectPerson, sessionApi, setPerson, storeReturnedPerson} from './sessionApi.js';
+export * from './sessionHooks.js';
+export {
+  selectDeviceId,
+  selectKioskSession,
+  selectPersonToken,
+  selectServerUrl,
+  sessionEnded,
+  sessionStarted,
+} from './sessionSlice.js';
+export * from './sessionThunks.js';

@@ -1,0 +1,52 @@
+import {isAdmin} from '@portico/domain/accounts';
+import {useCallback, useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectAccountStage} from './accountStage.js';
+import {selectPerson, sessionApi} from './sessionApi.js';
+import {entryScreenChanged, selectEntryScreen, selectIsSessionExpired} from './sessionSlice.js';
+import {signOut} from './sessionThunks.js';
+
+export function useAccountStage() {
+  return useSelector(selectAccountStage);
+}
+
+/** The signed-in person, or null. */
+export function usePerson() {
+  return useSelector(selectPerson);
+}
+
+export function useIsAdmin() {
+  const person = usePerson();
+  return person !== null && isAdmin(person);
+}
+
+export function useIsSessionExpired() {
+  return useSelector(selectIsSessionExpired);
+}
+
+/** The state of the request for the person, for the 'unreachable' stage's error screen. */
+export function useMeQuery() {
+  const dispatch = useDispatch();
+  const state = sessionApi.endpoints.getMe.useQueryState();
+  const options = {subscribe: false, forceRefetch: true};
+  return {
+    ...state,
+    refetch: () => dispatch(sessionApi.endpoints.getMe.initiate(undefined, options)),
+  };
+}
+
+export function useSignOut() {
+  const dispatch = useDispatch();
+  return useCallback(() => dispatch(signOut()), [dispatch]);
+}
+
+/** Calls `openScreen(screenName)` once when onboarding continues on another screen. */
+export function useEntryScreen(openScreen) {
+  const dispatch = useDispatch();
+  const entryScreen = useSelector(selectEntryScreen);
+  useEffect(() => {
+    if (!entryScreen) return;
+    dispatch(entryScreenChanged(null));
+    openScreen(entryScreen);
+  }, [entryScreen, openScreen, dispatch]);
+}

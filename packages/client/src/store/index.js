@@ -1,0 +1,2 @@
+export {ClientProvider} from './ClientProvider.js';
+export {createStore} from './createStore.js';

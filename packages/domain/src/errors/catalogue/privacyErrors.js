@@ -1,1 +1,3 @@
-export const PRIVACY_ERRORS = {};
+export const PRIVACY_ERRORS = {
+  DELETION_ALREADY_REQUESTED: 409,
+};

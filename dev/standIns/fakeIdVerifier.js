@@ -1,0 +1,3 @@
+export function createFakeIdVerifier() {
+  return {reset() {}, async close() {}};
+}

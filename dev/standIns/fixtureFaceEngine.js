@@ -1,0 +1,3 @@
+export function createFixtureFaceEngine() {
+  return {reset() {}, async close() {}};
+}

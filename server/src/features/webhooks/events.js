@@ -1,0 +1,1 @@
+export async function emitWebhookEvent(_context, _db, _event) {}

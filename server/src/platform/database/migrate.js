@@ -1,0 +1,17 @@
+import {fileURLToPath} from 'node:url';
+import {runner} from 'node-pg-migrate';
+
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
+
+export async function migrateDatabase(databaseUrl, logger) {
+  await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    // Processes that start together migrate one after another.
+    advisoryLockMode: 'wait',
+    log: message => logger.debug(message),
+  });
+}

@@ -1,0 +1,92 @@
+import {ApiError} from '@portico/domain/errors';
+import {getCaller} from '../caller.js';
+import {addDuration} from '../time.js';
+
+const KEY_PATTERN = /^[\x21-\x7e]{1,128}$/;
+// A key outlives its outcome, which holds personal data: an offline queue can retry weeks later.
+const OUTCOME_RETENTION_HOURS = 48;
+const KEY_RETENTION_DAYS = 90;
+
+function findStoredRequest(database, {callerId, key}) {
+  return database.queryRow(
+    'SELECT route_hash, outcome FROM idempotency_keys WHERE caller_id = $1 AND key = $2',
+    [callerId, key],
+  );
+}
+
+/** Returns false if the key is taken. Waits for a concurrent transaction that holds it. */
+async function claimKey(transaction, {callerId, key, orgId, routeHash}, createdAt) {
+  const {rowCount} = await transaction.execute(
+    `INSERT INTO idempotency_keys (caller_id, key, org_id, route_hash, created_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT DO NOTHING`,
+    [callerId, key, orgId, routeHash, createdAt],
+  );
+  return rowCount === 1;
+}
+
+async function storeOutcome({encryption}, transaction, {callerId, key}, result) {
+  const outcome = result instanceof ApiError ? {error: result} : {result};
+  await transaction.execute(
+    'UPDATE idempotency_keys SET outcome = $3 WHERE caller_id = $1 AND key = $2',
+    [callerId, key, encryption.encrypt(JSON.stringify(outcome))],
+  );
+}
+
+function replayOutcome({encryption}, storedRequest, {routeHash}) {
+  if (!storedRequest.routeHash.equals(routeHash)) {
+    throw new ApiError('IDEMPOTENCY_KEY_REUSED', 'Idempotency-Key was used for another route');
+  }
+  if (!storedRequest.outcome) return undefined;
+  const {error, result} = JSON.parse(encryption.decrypt(storedRequest.outcome));
+  if (error) throw new ApiError(error.code, error.message, error.details);
+  return result;
+}
+
+function runIdempotentTransaction(context, requestKey, work) {
+  return context.transact(async transaction => {
+    if (!(await claimKey(transaction, requestKey, context.clock.now()))) {
+      return replayOutcome(context, await findStoredRequest(transaction, requestKey), requestKey);
+    }
+    const result = await work(transaction);
+    await storeOutcome(context, transaction, requestKey, result);
+    return result;
+  });
+}
+
+/**
+ * Answers a repeated Idempotency-Key with the first result. For a new key, `context.transact`
+ * stores the result in the write's own transaction, so that result must be the reply's body.
+ */
+export async function applyIdempotencyKey(request, response, next) {
+  const {context, method, path} = request;
+  const key = request.get('Idempotency-Key');
+  const caller = getCaller(context);
+  if (key === undefined || !caller || ['GET', 'HEAD'].includes(method)) return next();
+  if (!KEY_PATTERN.test(key)) {
+    throw new ApiError('MALFORMED_REQUEST', 'Idempotency-Key must be 1 to 128 ASCII characters');
+  }
+
+  const routeHash = context.encryption.computeHmac('route', `${method} ${path}`);
+  const requestKey = {callerId: caller.id, orgId: caller.orgId, key, routeHash};
+  const storedRequest = await findStoredRequest(context.database, requestKey);
+  if (storedRequest) {
+    const result = replayOutcome(context, storedRequest, requestKey);
+    return result === undefined ? response.sendStatus(204) : response.json(result);
+  }
+  request.context = {
+    ...context,
+    transact: work => runIdempotentTransaction(context, requestKey, work),
+  };
+  next();
+}
+
+export async function deleteExpiredIdempotencyKeys({database, clock}) {
+  await database.execute('DELETE FROM idempotency_keys WHERE created_at < $1', [
+    addDuration(clock.now(), {days: -KEY_RETENTION_DAYS}),
+  ]);
+  await database.execute(
+    'UPDATE idempotency_keys SET outcome = NULL WHERE created_at < $1 AND outcome IS NOT NULL',
+    [addDuration(clock.now(), {hours: -OUTCOME_RETENTION_HOURS})],
+  );
+}

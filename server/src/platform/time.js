@@ -1,0 +1,55 @@
+import {createFieldError, DATE_FORMAT} from '@portico/domain/validation';
+import moment from 'moment-timezone';
+
+const LOCALES = {en: 'en-GB', es: 'es-ES'};
+
+export function listTimeZones() {
+  const regionalZones = moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code));
+  return ['UTC', ...[...new Set(regionalZones)].sort()];
+}
+
+/** Returns the IANA spelling of timeZone, or throws VALIDATION_FAILED. */
+export function normaliseTimeZone(timeZone) {
+  const zone = moment.tz.names().find(name => name.toLowerCase() === timeZone.toLowerCase());
+  if (zone) return zone;
+  throw createFieldError(
+    'timeZone',
+    'oneOf',
+    `timeZone must be an IANA time zone, received ${timeZone}`,
+  );
+}
+
+/** The YYYY-MM-DD date of an instant in timeZone. */
+export function getLocalDate(instant, timeZone) {
+  return moment.tz(instant, timeZone).format(DATE_FORMAT);
+}
+
+/** The first instant of a YYYY-MM-DD date in timeZone. */
+export function getStartOfDate(date, timeZone) {
+  return moment.tz(date, DATE_FORMAT, timeZone).toDate();
+}
+
+export function addDays(date, dayCount) {
+  return moment.utc(date, DATE_FORMAT).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Shifts an instant by a duration such as `{minutes: -30}`. */
+export function addDuration(instant, duration) {
+  return moment.utc(instant).add(duration).toDate();
+}
+
+/** ISO 8601 with the offset of timeZone, which lets clients show site time. Null stays null. */
+export function formatZonedTimestamp(instant, timeZone) {
+  return instant ? moment.tz(instant, timeZone).format('YYYY-MM-DDTHH:mm:ss.SSSZ') : null;
+}
+
+/** A YYYY-MM-DD date for notification and email text: "Mon 1 Mar". */
+export function formatDateText(date, language) {
+  const options = {weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC'};
+  return new Date(date).toLocaleDateString(LOCALES[language], options);
+}
+
+/** An instant's time of day for notification and email text: "15:30". */
+export function formatTimeText(instant, timeZone) {
+  return moment.tz(instant, timeZone).format('HH:mm');
+}

@@ -1,0 +1,6 @@
+import './src/polyfills.js';
+import {registerApp} from './src/registerApp.js';
+import {createCrashReporter} from './src/services/createCrashReporter.js';
+import {deviceServices} from './src/services/deviceServices.js';
+
+registerApp({...deviceServices, crashReporter: createCrashReporter()});

@@ -1,0 +1,31 @@
+import {View} from 'react-native';
+import {useStyles} from '../../theme/index.js';
+import {Card} from '../cards/Card.js';
+import {IconDisc} from '../display/IconDisc.js';
+import {Text} from '../display/Text.js';
+import {TONE_ICONS} from './toneIcons.js';
+
+export function ToastCard({tone, title, message}) {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={styles.card}>
+      <IconDisc icon={TONE_ICONS[tone]} tone={tone} size={36} />
+      <View style={styles.texts}>
+        {Boolean(title) && <Text variant="label">{title}</Text>}
+        <Text>{message}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const createStyles = ({spacing}) => ({
+  card: {
+    width: '92%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    boxShadow: '0 8px 24px rgba(4, 11, 17, 0.18)',
+  },
+  texts: {flex: 1},
+});

@@ -1,0 +1,5 @@
+import {DateInput} from '../inputs/DateInput.js';
+
+export function DateField({form, name, ...inputProps}) {
+  return <DateInput {...form.getField(name)} {...inputProps} />;
+}

@@ -1,0 +1,29 @@
+import {useState} from 'react';
+import {RefreshControl} from 'react-native';
+import {useTheme} from '../../theme/index.js';
+
+/** Spins until `onRefresh` settles. On Android, ScrollView passes its content in controlProps. */
+export function PullToRefresh({onRefresh, ...controlProps}) {
+  const {colors} = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+      {...controlProps}
+    />
+  );
+}

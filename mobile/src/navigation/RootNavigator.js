@@ -1,0 +1,50 @@
+import {useNotificationOpening} from '@portico/client/notifications';
+import {useAccountStage, useEntryScreen, useIsAdmin} from '@portico/client/session';
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useCallback, useMemo, useState} from 'react';
+import {navigationRef} from './navigationRef.js';
+import {listAvailableScreens} from './screens.js';
+import {TabNavigator} from './TabNavigator.js';
+import {isTab, TABS_ROUTE_NAME} from './tabs.js';
+import {useDeepLinks} from './useDeepLinks.js';
+import {useNavigationTheme} from './useNavigationTheme.js';
+import {OpenScreenContext} from './useOpenScreen.js';
+import {useScreenQueue} from './useScreenQueue.js';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const stage = useAccountStage();
+  const isAdmin = useIsAdmin();
+  const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
+  const screens = useMemo(() => listAvailableScreens({stage, isAdmin}), [stage, isAdmin]);
+  const tabScreens = screens.filter(screen => isTab(screen.name));
+  const stackScreens = screens.filter(screen => !isTab(screen.name));
+
+  const openScreen = useScreenQueue(screens, isReady);
+  useDeepLinks(openScreen);
+  useEntryScreen(openScreen);
+  useNotificationOpening(useCallback(({name, params}) => openScreen(name, params), [openScreen]));
+
+  return (
+    <OpenScreenContext value={openScreen}>
+      <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {/* A new navigationKey clears the history, also of screens that both stages have. */}
+          <Stack.Group navigationKey={stage}>
+            {tabScreens.length > 0 && (
+              <Stack.Screen name={TABS_ROUTE_NAME} options={{animation: 'fade'}}>
+                {() => <TabNavigator screens={tabScreens} />}
+              </Stack.Screen>
+            )}
+            {stackScreens.map(({name, component, options}) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OpenScreenContext>
+  );
+}

@@ -1,0 +1,5 @@
+export {createFakeServer} from '../../test/fakeServer/createFakeServer.js';
+export * from './deviceActions.js';
+export {deviceState} from './deviceState.js';
+export {renderApp, TEST_SERVER_URL} from './renderApp.js';
+export * from './userActions.js';

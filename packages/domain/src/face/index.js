@@ -1,0 +1,4 @@
+export * from './attemptRules.js';
+export * from './eligibility.js';
+export * from './limits.js';
+export * from './schemas.js';

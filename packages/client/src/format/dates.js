@@ -31,6 +31,8 @@ export const formatDateTime = value => formatWithPattern(value, 'D MMM YYYY, HH:
 export const formatMonth = value => formatWithPattern(value, PATTERNS[i18n.language].monthYear);
 export const formatTimeRange = (start, end) => `${formatTime(start)}–${formatTime(end)}`;
 
+export const formatTimeZone = timeZone => timeZone.replace(/_/g, ' ');
+
 export function formatLongDate(value) {
   return formatWithPattern(value, `dddd, ${PATTERNS[i18n.language].dayMonth}`);
 }

@@ -1,2 +1,3 @@
 export {getMenuSections, getTabs} from './menu.js';
 export {getTargetScreen} from './getTargetScreen.js';
+export {useAudiences} from './useAudiences.js';

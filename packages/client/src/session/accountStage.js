@@ -1,6 +1,4 @@
-import {sessionApi} from './sessionApi.js';
-
-const selectMeQuery = sessionApi.endpoints.getMe.select();
+import {selectMeQuery} from './sessionApi.js';
 
 /** Which set of screens the account sees. Both clients choose their navigation from it. */
 export function getAccountStage({session, person, hasLoadFailed}) {

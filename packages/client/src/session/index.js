@@ -1,5 +1,11 @@
 export {getAccountStage, selectAccountStage} from './accountStage.js';
-export {selectPerson, sessionApi, setPerson, storeReturnedPerson} from './sessionApi.js';
+export {
+  reloadPerson,
+  selectPerson,
+  sessionApi,
+  setPerson,
+  storeReturnedPerson,
+} from './sessionApi.js';
 export * from './sessionHooks.js';
 export {
   selectDeviceId,

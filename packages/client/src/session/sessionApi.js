@@ -27,6 +27,10 @@ export const sessionApi = api.injectEndpoints({
   }),
 });
 
-const selectMeQuery = sessionApi.endpoints.getMe.select();
+export function reloadPerson() {
+  return sessionApi.endpoints.getMe.initiate(undefined, {subscribe: false, forceRefetch: true});
+}
+
+export const selectMeQuery = sessionApi.endpoints.getMe.select();
 
 export const selectPerson = state => selectMeQuery(state).data ?? null;

@@ -2,7 +2,7 @@ import {isAdmin} from '@portico/domain/accounts';
 import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectAccountStage} from './accountStage.js';
-import {selectPerson, sessionApi} from './sessionApi.js';
+import {reloadPerson, selectMeQuery, selectPerson} from './sessionApi.js';
 import {entryScreenChanged, selectEntryScreen, selectIsSessionExpired} from './sessionSlice.js';
 import {signOut} from './sessionThunks.js';
 
@@ -27,12 +27,7 @@ export function useIsSessionExpired() {
 /** The state of the request for the person, for the 'unreachable' stage's error screen. */
 export function useMeQuery() {
   const dispatch = useDispatch();
-  const state = sessionApi.endpoints.getMe.useQueryState();
-  const options = {subscribe: false, forceRefetch: true};
-  return {
-    ...state,
-    refetch: () => dispatch(sessionApi.endpoints.getMe.initiate(undefined, options)),
-  };
+  return {...useSelector(selectMeQuery), refetch: () => dispatch(reloadPerson())};
 }
 
 export function useSignOut() {

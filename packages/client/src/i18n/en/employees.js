@@ -1,1 +1,83 @@
-export const employees = {};
+export const employees = {
+  activeCount_one: '{{countText}} active employee',
+  activeCount_other: '{{countText}} active employees',
+  employee: 'Employee',
+  invite: 'Invite employee',
+  edit: 'Edit employee',
+  details: 'Details',
+  access: 'Access',
+  deactivated: 'Deactivated',
+  searchPlaceholder: 'Search name, email or number',
+  tabs: {
+    active: 'Active',
+    invited: 'Invited',
+    deactivated: 'Deactivated',
+  },
+  roles: {
+    employee: 'Employee',
+    approver: 'Approver',
+    admin: 'Admin',
+  },
+  faceStatuses: {
+    none: 'Not enrolled',
+    enrolled: 'Face enrolled',
+    locked: 'Face locked',
+  },
+  fields: {
+    name: 'Full name',
+    email: 'Email',
+    role: 'Role',
+    roles: 'Extra roles',
+    rolesHint: 'Approvers can be named in approval chains. Admins manage everything.',
+    employeeNumber: 'Employee number',
+    number: 'Number',
+    manager: 'Manager',
+    joined: 'Joined',
+    sent: 'Sent',
+  },
+  empty: {
+    active: {
+      title: 'Invite your first employee',
+      message: 'They get an email, enrol their face and can check in the same day.',
+    },
+    invited: {
+      title: 'No open invitations',
+      message: 'People you invite stay here until they accept.',
+    },
+    deactivated: {
+      title: 'Nobody is deactivated',
+      message: 'People who have left appear here, with their records kept.',
+    },
+  },
+  invitation: {
+    submit: 'Send invitation',
+    sent: 'Invitation sent to {{email}}',
+    resend: 'Resend invitation',
+    revoke: 'Revoke invitation',
+    revokeTitle: 'Revoke this invitation?',
+    revokeMessage: '{{name}} won’t be able to join unless you invite them again.',
+    revoked: 'Invitation revoked',
+  },
+  deactivate: {
+    action: 'Deactivate',
+    summary: 'Deactivate someone who has left. Their records are kept.',
+    title: 'Deactivate {{name}}?',
+    message:
+      'They are signed out at once, their face data is deleted and the visits they host are cancelled. Their attendance records are kept.',
+    done: '{{name}} is deactivated',
+  },
+  reactivate: {
+    action: 'Reactivate',
+    summary: 'This person can’t use Portico until you reactivate them.',
+    title: 'Reactivate {{name}}?',
+    message: 'They get their access back and will need to enrol their face again.',
+    done: '{{name}} is active again',
+  },
+  errors: {
+    ALREADY_INVITED: 'This person is already invited.',
+    ALREADY_MEMBER: 'This person is already in your organisation.',
+    EMPLOYEE_NUMBER_TAKEN: 'Someone else already has this number.',
+    LAST_ADMIN: 'The organisation needs an admin. Make someone else an admin first.',
+    MANAGER_CYCLE: 'Nobody can report to themselves or to someone they manage.',
+  },
+};

@@ -15,6 +15,7 @@ import {govId} from './govId.js';
 import {integrations} from './integrations.js';
 import {kiosk} from './kiosk.js';
 import {leave} from './leave.js';
+import {mobile} from './mobile.js';
 import {navigation} from './navigation.js';
 import {notifications} from './notifications.js';
 import {offline} from './offline.js';
@@ -44,6 +45,7 @@ export const translations = mergeAreas({
   integrations,
   kiosk,
   leave,
+  mobile,
   navigation,
   notifications,
   offline,

@@ -1,1 +1,116 @@
-export const integrations = {};
+export const integrations = {
+  subtitle: 'Connect payroll, HR and other systems',
+  secretWarning: 'Copy it now. It won’t be shown again.',
+  apiKeys: {
+    title: 'API keys',
+    description: 'Let another system read your records or keep the staff list up to date.',
+    create: 'Create API key',
+    name: 'Key name',
+    namePlaceholder: 'Payroll',
+    scopes: 'What it can do',
+    created: 'Created',
+    lastUsed: 'Last used',
+    neverUsed: 'Never used',
+    apiUrl: 'API address',
+    emptyTitle: 'No API keys yet',
+    emptyMessage: 'Create one for each system, with only the access it needs.',
+    secretTitle: 'Your new API key',
+    secretMessage: 'The other system sends this key as a bearer token.',
+    secretLabel: 'API key',
+    revoke: 'Revoke key',
+    revokeTitle: 'Revoke “{{name}}”?',
+    revokeMessage: 'Anything that uses this key stops working at once. This can’t be undone.',
+    revoked: 'API key revoked',
+  },
+  scopes: {
+    attendance: {
+      read: 'Read attendance',
+    },
+    leave: {
+      read: 'Read leave',
+    },
+    activities: {
+      read: 'Read activities',
+    },
+    visits: {
+      read: 'Read visits',
+    },
+    'gate-events': {
+      read: 'Read gate events',
+    },
+    employees: {
+      read: 'Read employees',
+      write: 'Manage employees',
+    },
+  },
+  webhooks: {
+    title: 'Webhooks',
+    webhook: 'Webhook',
+    description: 'Tell another system the moment something happens.',
+    create: 'Add webhook',
+    url: 'Address',
+    urlPlaceholder: 'https://example.com/portico',
+    events: 'Events to send',
+    emptyTitle: 'No webhooks yet',
+    emptyMessage: 'Send check-ins, leave decisions and gate results to your own address.',
+    secretTitle: 'Your signing secret',
+    secretMessage:
+      'The receiver checks each delivery against this secret, with any Standard Webhooks library.',
+    secretLabel: 'Signing secret',
+    test: 'Send test event',
+    testQueued: 'Test event is on its way',
+    delete: 'Delete webhook',
+    deleteTitle: 'Delete this webhook?',
+    deleteMessage: 'Nothing more is sent to this address, and its delivery log is deleted.',
+    deleted: 'Webhook deleted',
+  },
+  events: {
+    attendance: {
+      checked_in: 'Checked in',
+      checked_out: 'Checked out',
+    },
+    leave: {
+      approved: 'Leave approved',
+      rejected: 'Leave rejected',
+      cancelled: 'Leave cancelled',
+    },
+    gate: {
+      allowed: 'Entry allowed',
+      denied: 'Entry denied',
+    },
+    webhook: {
+      test: 'Test event',
+    },
+  },
+  deliveries: {
+    title: 'Delivery log',
+    event: 'Event',
+    time: 'When',
+    outcome: 'Outcome',
+    emptyTitle: 'Nothing sent yet',
+    emptyMessage: 'Send a test event to check the connection.',
+    queued: 'Waiting to be sent',
+    replied: 'Replied {{status}}',
+    attempts_one: '{{count}} try',
+    attempts_other: '{{count}} tries',
+    statuses: {
+      none: 'Nothing sent',
+      pending: 'Pending',
+      delivered: 'Delivered',
+      failed: 'Failed',
+    },
+    failures: {
+      http_status: 'Refused by the receiver',
+      unreachable: 'Couldn’t connect',
+      timeout: 'No reply in time',
+      private_address: 'Private address not allowed',
+    },
+  },
+  errors: {
+    WEBHOOK_LIMIT_REACHED: 'You can’t add more webhooks. Delete one first.',
+    WEBHOOK_URL_REFUSED: 'Use a public address that starts with https://',
+  },
+  validation: {
+    url: 'Enter an address that starts with https://',
+  },
+};

@@ -2,8 +2,8 @@ export const navigation = {
   main: 'Main navigation',
   menu: 'Menu',
   skipToContent: 'Skip to content',
-  waiting_one: '{{count}} waiting',
-  waiting_other: '{{count}} waiting',
+  labelWithCount: '{{label}}, {{count}} waiting',
+  unreadNotifications: 'Notifications, {{count}} unread',
   sections: {
     work: 'My work',
     admin: 'Admin',

@@ -1,1 +1,36 @@
-export const sites = {};
+export const sites = {
+  subtitle: 'People can check in only inside a site’s area',
+  add: 'Add site',
+  edit: 'Edit site',
+  remove: 'Remove site',
+  restore: 'Restore site',
+  active: 'Active',
+  archived: 'Archived',
+  radiusOf: '{{radius}} radius',
+  emptyTitle: 'Add your first site',
+  emptyMessage: 'A site is a place of work, with the area in which people can check in.',
+  fields: {
+    name: 'Site name',
+    namePlaceholder: 'North Office',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    coordinatesHint:
+      'Not there now? Copy the coordinates from a map app and paste them into Latitude.',
+    radius: 'Radius',
+    radiusHint: 'From {{min}} to {{max}} metres',
+    timeZone: 'Time zone',
+  },
+  useMyLocation: 'Use my location',
+  locationFound: 'Location found, accurate to {{accuracy}}.',
+  locationRough: 'This location may be off by {{accuracy}}. Check it before you save.',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'Nobody will be able to check in or book a visit there. A site that has records is archived and can be restored; any other is deleted.',
+  wasAdded: 'Site added',
+  wasArchived: 'Site archived, with its records kept',
+  wasDeleted: 'Site deleted',
+  wasRestored: 'Site restored',
+  errors: {
+    SITE_NAME_TAKEN: 'Another site already has this name.',
+  },
+};

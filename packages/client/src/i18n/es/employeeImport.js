@@ -1,1 +1,50 @@
-export const employeeImport = {};
+export const employeeImport = {
+  action: 'Importar CSV',
+  title: 'Importar empleados',
+  subtitle: 'Verás una vista previa antes de invitar a nadie',
+  downloadTemplate: 'Descargar plantilla',
+  chooseFile: 'Elegir un archivo CSV',
+  chooseAnotherFile: 'Elegir otro archivo',
+  dropFile: 'Suelta aquí tu lista de empleados',
+  fileHint:
+    'Necesita las columnas name y email, y también admite roles, employee number y manager email. Hasta {{max}} filas.',
+  stats: {
+    new: 'Por invitar',
+    existing: 'Ya añadidos',
+    faulty: 'Líneas por corregir',
+  },
+  statuses: {
+    new: 'Nuevo',
+    existing: 'Ya añadido',
+  },
+  rowsTitle: 'Personas de este archivo',
+  moreRows: 'y {{countText}} más',
+  faultsTitle: 'Estas líneas se omitirán',
+  faultsHint: 'Corrígelas e importa el archivo otra vez. No se invita a nadie dos veces.',
+  line: 'Línea {{line}}',
+  nobodyNew: 'En este archivo no hay nadie nuevo a quien invitar.',
+  submit_one: 'Invitar a {{countText}} persona',
+  submit_other: 'Invitar a {{countText}} personas',
+  done_one: '{{countText}} invitación enviada',
+  done_other: '{{countText}} invitaciones enviadas',
+  lineErrors: {
+    EMAIL_MISSING: 'Falta el correo',
+    EMAIL_INVALID: 'El correo no es una dirección válida',
+    EMAIL_DUPLICATED: 'El correo ya aparece en una línea anterior',
+    NAME_MISSING: 'Falta el nombre',
+    NAME_INVALID: 'El nombre es demasiado largo o tiene caracteres ilegibles',
+    ROLE_UNKNOWN: 'El rol debe ser employee, approver o admin',
+    EMPLOYEE_NUMBER_INVALID: 'El número de empleado es demasiado largo o ilegible',
+    EMPLOYEE_NUMBER_TAKEN: 'Otra persona tiene este número de empleado',
+    MANAGER_UNKNOWN: 'El responsable no es empleado ni está en este archivo',
+    TOO_MANY_FIELDS: 'La línea tiene más celdas que la cabecera',
+  },
+  errors: {
+    IMPORT_COLUMN_AMBIGUOUS: 'Más de una columna podría ser «{{column}}». Deja solo una.',
+    IMPORT_HEADER_MISSING: 'El archivo necesita una cabecera con las columnas name y email.',
+    IMPORT_NOT_UTF8:
+      'No se puede leer el archivo. Guárdalo como «CSV UTF-8» y vuelve a intentarlo.',
+    IMPORT_QUOTE_UNCLOSED: 'Hay unas comillas sin cerrar en la línea {{line}}.',
+    IMPORT_TOO_MANY_ROWS: 'El archivo tiene más de {{max}} filas. Divídelo.',
+  },
+};

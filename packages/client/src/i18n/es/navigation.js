@@ -2,8 +2,8 @@ export const navigation = {
   main: 'Navegación principal',
   menu: 'Menú',
   skipToContent: 'Saltar al contenido',
-  waiting_one: '{{count}} pendiente',
-  waiting_other: '{{count}} pendientes',
+  labelWithCount: '{{label}}, {{count}} en espera',
+  unreadNotifications: 'Notificaciones, {{count}} sin leer',
   sections: {
     work: 'Mi trabajo',
     admin: 'Administración',

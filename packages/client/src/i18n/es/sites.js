@@ -1,1 +1,36 @@
-export const sites = {};
+export const sites = {
+  subtitle: 'Solo se puede fichar dentro del área de una sede',
+  add: 'Añadir sede',
+  edit: 'Editar sede',
+  remove: 'Quitar sede',
+  restore: 'Restaurar sede',
+  active: 'Activa',
+  archived: 'Archivada',
+  radiusOf: 'Radio de {{radius}}',
+  emptyTitle: 'Añade tu primera sede',
+  emptyMessage: 'Una sede es un lugar de trabajo, con el área en la que se puede fichar.',
+  fields: {
+    name: 'Nombre de la sede',
+    namePlaceholder: 'Oficina Norte',
+    lat: 'Latitud',
+    lng: 'Longitud',
+    coordinatesHint:
+      '¿No estás allí? Copia las coordenadas de una app de mapas y pégalas en Latitud.',
+    radius: 'Radio',
+    radiusHint: 'De {{min}} a {{max}} metros',
+    timeZone: 'Zona horaria',
+  },
+  useMyLocation: 'Usar mi ubicación',
+  locationFound: 'Ubicación encontrada, con una precisión de {{accuracy}}.',
+  locationRough: 'Esta ubicación puede desviarse {{accuracy}}. Compruébala antes de guardar.',
+  removeTitle: '¿Quitar {{name}}?',
+  removeMessage:
+    'Nadie podrá fichar ni reservar una visita allí. Si tiene registros, se archiva y podrás restaurarla; si no, se elimina.',
+  wasAdded: 'Sede añadida',
+  wasArchived: 'Sede archivada; sus registros se conservan',
+  wasDeleted: 'Sede eliminada',
+  wasRestored: 'Sede restaurada',
+  errors: {
+    SITE_NAME_TAKEN: 'Ya hay otra sede con este nombre.',
+  },
+};

@@ -1,0 +1,1 @@
+export {useAuditLog} from './useAuditLog.js';

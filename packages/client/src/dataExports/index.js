@@ -1,0 +1,1 @@
+export {useExportForm} from './useExportForm.js';

@@ -1,0 +1,24 @@
+export const mobile = {
+  clearSearch: 'Clear search',
+  clearSelection: 'Clear selection',
+  goBack: 'Go back',
+  greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
+  unreadNotifications_one: 'Notifications, {{count}} unread',
+  unreadNotifications_other: 'Notifications, {{count}} unread',
+  permissions: {
+    camera: {
+      title: 'Allow camera access',
+      message: 'Portico needs the camera to check your face. Turn it on in your phone’s settings.',
+    },
+    location: {
+      title: 'Allow location access',
+      message:
+        'Portico needs your precise location to confirm that you are on site. Turn it on in your phone’s settings.',
+    },
+    bluetooth: {
+      title: 'Allow Bluetooth access',
+      message:
+        'Portico needs Bluetooth to read the thermometer. Turn it on in this device’s settings.',
+    },
+  },
+};

@@ -1,0 +1,25 @@
+export const mobile = {
+  clearSearch: 'Borrar búsqueda',
+  clearSelection: 'Quitar selección',
+  goBack: 'Volver',
+  greeting: {morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches'},
+  unreadNotifications_one: 'Notificaciones, {{count}} sin leer',
+  unreadNotifications_other: 'Notificaciones, {{count}} sin leer',
+  permissions: {
+    camera: {
+      title: 'Permite el acceso a la cámara',
+      message:
+        'Portico necesita la cámara para verificar tu rostro. Actívala en los ajustes del teléfono.',
+    },
+    location: {
+      title: 'Permite el acceso a la ubicación',
+      message:
+        'Portico necesita tu ubicación exacta para confirmar que estás en la sede. Actívala en los ajustes del teléfono.',
+    },
+    bluetooth: {
+      title: 'Permite el acceso a Bluetooth',
+      message:
+        'Portico necesita Bluetooth para leer el termómetro. Actívalo en los ajustes de este dispositivo.',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export {useAppearanceSettings} from './useAppearanceSettings.js';
+export {useNotificationCategories} from './useNotificationCategories.js';
+export {useSignOutConfirmation} from './useSignOutConfirmation.js';

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {useConfirmation} from '../forms/index.js';
+import {useSignOut} from '../session/index.js';
+
+export function useSignOutConfirmation() {
+  const {t} = useTranslation();
+  return useConfirmation({
+    describe: () => ({
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage'),
+      confirmLabel: t('settings.signOut'),
+    }),
+    onConfirm: useSignOut(),
+    isDestructive: false,
+  });
+}

@@ -1,0 +1,5 @@
+export {sitesApi} from './sitesApi.js';
+export {useSiteActions} from './useSiteActions.js';
+export {useSiteForm} from './useSiteForm.js';
+export {useSiteList} from './useSiteList.js';
+export {useSiteOptions} from './useSiteOptions.js';

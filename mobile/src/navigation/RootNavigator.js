@@ -3,6 +3,7 @@ import {useAccountStage, useEntryScreen, useIsAdmin} from '@portico/client/sessi
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useMemo, useState} from 'react';
+import {isTablet} from 'react-native-device-info';
 import {navigationRef} from './navigationRef.js';
 import {listAvailableScreens} from './screens.js';
 import {TabNavigator} from './TabNavigator.js';
@@ -22,6 +23,7 @@ export function RootNavigator() {
   const screens = useMemo(() => listAvailableScreens({stage, isAdmin}), [stage, isAdmin]);
   const tabScreens = screens.filter(screen => isTab(screen.name));
   const stackScreens = screens.filter(screen => !isTab(screen.name));
+  const orientation = stage === 'kiosk' || isTablet() ? 'default' : 'portrait_up';
 
   const openScreen = useScreenQueue(screens, isReady);
   useDeepLinks(openScreen);
@@ -31,7 +33,7 @@ export function RootNavigator() {
   return (
     <OpenScreenContext value={openScreen}>
       <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={{headerShown: false, orientation}}>
           {/* A new navigationKey clears the history, also of screens that both stages have. */}
           <Stack.Group navigationKey={stage}>
             {tabScreens.length > 0 && (

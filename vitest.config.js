@@ -6,5 +6,6 @@ export default defineConfig({
     setupFiles: ['test/support/setup.js'],
     testTimeout: 120000,
     hookTimeout: 120000,
+    expect: {poll: {timeout: 60000, interval: 100}},
   },
 });

@@ -156,7 +156,7 @@ CREATE INDEX audit_events_subject_index ON audit_events (subject_person_id);
 CREATE INDEX audit_events_email_index ON audit_events (subject_email) WHERE subject_email IS NOT NULL;
 
 CREATE TABLE idempotency_keys (
-  -- The id of a person, kiosk or API key.
+  -- The id of a person or kiosk.
   caller_id uuid NOT NULL,
   key text NOT NULL,
   org_id uuid,

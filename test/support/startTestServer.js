@@ -1,3 +1,4 @@
+import {extractSignInCode} from '../../dev/mailbox.js';
 import {createFakeIdVerifier} from '../../dev/standIns/fakeIdVerifier.js';
 import {createFixtureFaceEngine} from '../../dev/standIns/fixtureFaceEngine.js';
 import {readConfig} from '../../server/src/platform/config.js';
@@ -6,7 +7,7 @@ import {startServer} from '../../server/src/startServer.js';
 import {createApiClient} from './apiClient.js';
 import {createHttpTransport} from './httpTransport.js';
 import {runJob, runQueuedJobs} from './jobRunner.js';
-import {createMemoryMailer, extractSignInCode} from './memoryMailer.js';
+import {createMemoryMailer} from './memoryMailer.js';
 import {createTestClock, INITIAL_TEST_TIME} from './testClock.js';
 import {createTestDatabase} from './testDatabase.js';
 import {buildTestEnvironment} from './testEnvironment.js';

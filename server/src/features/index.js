@@ -4,6 +4,7 @@ import {approvalsFeature} from './approvals/index.js';
 import {attendanceFeature} from './attendance/index.js';
 import {auditFeature} from './audit/index.js';
 import {authFeature} from './auth/index.js';
+import {employeeImportFeature} from './employeeImport/index.js';
 import {employeesFeature} from './employees/index.js';
 import {exportsFeature} from './exports/index.js';
 import {facesFeature} from './faces/index.js';
@@ -51,8 +52,7 @@ export const FEATURES = [
   sitesFeature,
   invitationsFeature,
   employeesFeature,
-  notificationsFeature,
-  auditFeature,
+  employeeImportFeature,
   facesFeature,
   securityFeature,
   approvalsFeature,
@@ -69,6 +69,9 @@ export const FEATURES = [
   exportsFeature,
   apiKeysFeature,
   integrationApiFeature,
-  webhooksFeature,
   privacyFeature,
+  // Last, so that erasure also removes what the other features' hooks have just written.
+  webhooksFeature,
+  notificationsFeature,
+  auditFeature,
 ];

@@ -7,6 +7,7 @@ const STOP_TIMEOUT_MS = 15000;
 // The delay doubles from 5 s, so 15 retries span two to four days. A job whose process died is
 // retried after expireInSeconds.
 const RETRY_OPTIONS = {retryLimit: 15, retryDelay: 5, retryBackoff: true, expireInSeconds: 180};
+export const MAX_JOB_ATTEMPTS = RETRY_OPTIONS.retryLimit + 1;
 // A failed scheduled job is not retried, because its next run covers the same rows.
 const SCHEDULED_OPTIONS = {policy: 'stately', retryLimit: 0, expireInSeconds: 600};
 

@@ -71,8 +71,11 @@ export function uuidField() {
   return formattedField('uuid', 'a UUID', isUuid).transform(convertToLowerCase);
 }
 
+export function isEmail(lowerCaseValue) {
+  return lowerCaseValue.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(lowerCaseValue);
+}
+
 export function emailField() {
-  const isEmail = value => value.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(value);
   return formattedField('email', 'an email address', isEmail).transform(convertToLowerCase);
 }
 

@@ -1,1 +1,3 @@
-export const exportsFeature = {};
+import {routes} from './routes.js';
+
+export const exportsFeature = {routes};

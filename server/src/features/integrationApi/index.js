@@ -1,1 +1,3 @@
-export const integrationApiFeature = {};
+import {routes} from './routes.js';
+
+export const integrationApiFeature = {routes};

@@ -14,7 +14,7 @@ import {describeInvitationChange} from './auditEvents.js';
 import {INVITATION_EMAIL_JOB} from './jobs.js';
 import * as queries from './queries.js';
 
-const INVITE_LIMIT = {name: 'invitation', count: 20000, windowSeconds: 86400};
+const INVITE_LIMIT = {name: 'invitation', count: 100000, windowSeconds: 86400};
 const RESEND_LIMIT = {name: 'invitation-resend', count: 3, windowSeconds: 3600};
 
 async function recordInvitationChange(context, db, change, invitation) {
@@ -26,6 +26,10 @@ async function recordInvitationChange(context, db, change, invitation) {
 function enqueueInvitationEmails({jobs}, db, invitations) {
   const dataList = invitations.map(({id}) => ({invitationId: id}));
   return jobs.enqueue(db, INVITATION_EMAIL_JOB, dataList);
+}
+
+export function consumeInvitationQuota(context, invitationCount) {
+  return context.rateLimiter.consume(INVITE_LIMIT, getCaller(context).orgId, invitationCount);
 }
 
 /** Stores invitations to the caller's organisation and emails them in the caller's language. */
@@ -43,7 +47,7 @@ export function listInvitations(context, query) {
 
 export async function inviteEmployee(context, input) {
   const {orgId} = getCaller(context);
-  await context.rateLimiter.consume(INVITE_LIMIT, orgId);
+  await consumeInvitationQuota(context, 1);
   return context.transact(async db => {
     await lockOrganisation(db, orgId);
     if (await queries.isMember(db, orgId, input.email)) {

@@ -1,1 +1,9 @@
-export const webhooksFeature = {};
+import {deletePendingDeliveriesMentioning} from './deliveryQueries.js';
+import {jobs} from './jobs.js';
+import {routes} from './routes.js';
+
+export const webhooksFeature = {
+  routes,
+  jobs,
+  erasePersonalData: (_context, db, person) => deletePendingDeliveriesMentioning(db, person.id),
+};

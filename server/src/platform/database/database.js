@@ -3,7 +3,7 @@ import {ApiError} from '@portico/domain/errors';
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
-function convertToCamelCase(columnName) {
+export function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z0-9])/g, (_match, letter) => letter.toUpperCase());
 }
 

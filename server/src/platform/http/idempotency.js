@@ -1,11 +1,6 @@
 import {ApiError} from '@portico/domain/errors';
-import {getCaller} from '../caller.js';
-import {addDuration} from '../time.js';
 
 const KEY_PATTERN = /^[\x21-\x7e]{1,128}$/;
-// A key outlives its outcome, which holds personal data: an offline queue can retry weeks later.
-const OUTCOME_RETENTION_HOURS = 48;
-const KEY_RETENTION_DAYS = 90;
 
 function findStoredRequest(database, {callerId, key}) {
   return database.queryRow(
@@ -61,7 +56,8 @@ function runIdempotentTransaction(context, requestKey, work) {
 export async function applyIdempotencyKey(request, response, next) {
   const {context, method, path} = request;
   const key = request.get('Idempotency-Key');
-  const caller = getCaller(context);
+  // API keys are left out: every write of the integration API is safe to repeat.
+  const caller = context.actor ?? context.kiosk;
   if (key === undefined || !caller || ['GET', 'HEAD'].includes(method)) return next();
   if (!KEY_PATTERN.test(key)) {
     throw new ApiError('MALFORMED_REQUEST', 'Idempotency-Key must be 1 to 128 ASCII characters');
@@ -79,14 +75,4 @@ export async function applyIdempotencyKey(request, response, next) {
     transact: work => runIdempotentTransaction(context, requestKey, work),
   };
   next();
-}
-
-export async function deleteExpiredIdempotencyKeys({database, clock}) {
-  await database.execute('DELETE FROM idempotency_keys WHERE created_at < $1', [
-    addDuration(clock.now(), {days: -KEY_RETENTION_DAYS}),
-  ]);
-  await database.execute(
-    'UPDATE idempotency_keys SET outcome = NULL WHERE created_at < $1 AND outcome IS NOT NULL',
-    [addDuration(clock.now(), {hours: -OUTCOME_RETENTION_HOURS})],
-  );
 }

@@ -1,1 +1,4 @@
-export const activitiesFeature = {};
+import {routes} from './routes.js';
+import {exportPersonalData} from './service.js';
+
+export const activitiesFeature = {routes, exportPersonalData};

@@ -1,0 +1,17 @@
+import {object} from 'yup';
+import {locationSchema} from '../geofence/index.js';
+import {nameField, textField, timestampField} from '../validation/index.js';
+
+export const MAX_ACTIVITY_TITLE_LENGTH = 80;
+export const MAX_ACTIVITY_NOTE_LENGTH = 500;
+export const ACTIVITY_PHOTO_SIDE_PIXELS = 1280;
+
+/** What the employee types. */
+export const activityTextSchema = object({
+  title: nameField(MAX_ACTIVITY_TITLE_LENGTH).required(),
+  note: textField(MAX_ACTIVITY_NOTE_LENGTH).nullable().default(null),
+});
+
+export const activitySchema = activityTextSchema.concat(locationSchema).shape({
+  recordedOfflineAt: timestampField().nullable().default(null),
+});

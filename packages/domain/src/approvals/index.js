@@ -1,0 +1,5 @@
+export * from './assignment.js';
+export * from './catalogue.js';
+export * from './decision.js';
+export * from './progress.js';
+export * from './schemas.js';

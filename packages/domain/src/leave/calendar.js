@@ -1,0 +1,42 @@
+import moment from 'moment';
+import {DATE_FORMAT} from '../validation/index.js';
+
+// Dates are YYYY-MM-DD strings, which compare in calendar order.
+
+export function getYear(date) {
+  return Number(date.slice(0, 4));
+}
+
+/** The length of an inclusive range, in calendar days. */
+export function countDates(from, to) {
+  return moment.utc(to, DATE_FORMAT).diff(moment.utc(from, DATE_FORMAT), 'days') + 1;
+}
+
+export function listDates(from, to) {
+  return Array.from({length: countDates(from, to)}, (_value, offset) =>
+    moment.utc(from, DATE_FORMAT).add(offset, 'days').format(DATE_FORMAT),
+  );
+}
+
+export function getMonthRange(month) {
+  const from = `${month}-01`;
+  return {from, to: moment.utc(from, DATE_FORMAT).endOf('month').format(DATE_FORMAT)};
+}
+
+export function getYearRange(year) {
+  return {from: `${year}-01-01`, to: `${year}-12-31`};
+}
+
+export function doRangesOverlap(first, second) {
+  return first.from <= second.to && second.from <= first.to;
+}
+
+/** `workingDays` holds ISO weekdays: 1 is Monday, 7 is Sunday. */
+export function isWorkingDay(date, {workingDays, holidayDates}) {
+  const weekday = moment.utc(date, DATE_FORMAT).isoWeekday();
+  return workingDays.includes(weekday) && !holidayDates.includes(date);
+}
+
+export function listWorkingDates({from, to}, calendar) {
+  return listDates(from, to).filter(date => isWorkingDay(date, calendar));
+}

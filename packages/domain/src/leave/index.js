@@ -1,0 +1,4 @@
+export * from './calendar.js';
+export * from './catalogue.js';
+export * from './rules.js';
+export * from './schemas.js';

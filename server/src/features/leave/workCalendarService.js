@@ -1,0 +1,67 @@
+import {getYear, getYearRange} from '@portico/domain/leave';
+import {assertFound} from '../../platform/database/assertFound.js';
+import {recordAuditEvent} from '../audit/service.js';
+import {lockOrganisation} from '../organisations/queries.js';
+import {describeHolidayChange, describeWorkingWeekChange} from './auditEvents.js';
+import {getToday} from './balanceService.js';
+import * as queries from './policyQueries.js';
+import {recomputeLeaveDays} from './queries.js';
+
+async function rechargeLeave({actor: {orgId}, realtime}, db, range) {
+  const personIds = await recomputeLeaveDays(db, orgId, range);
+  realtime.publishChange(db, {topics: ['Leave', 'Attendance', 'Organisation'], personIds, orgId});
+}
+
+async function recordHolidayChange(context, db, change, holiday) {
+  await rechargeLeave(context, db, {from: holiday.date, to: holiday.date});
+  await recordAuditEvent(context, db, describeHolidayChange(change, holiday));
+}
+
+export async function listYearHolidays(context, query) {
+  const {database, actor} = context;
+  const year = query.year ?? getYear(await getToday(context, database));
+  return {year, items: await queries.listHolidays(database, actor.orgId, getYearRange(year))};
+}
+
+export function createHoliday(context, input) {
+  const {orgId} = context.actor;
+  return context.transact(async db => {
+    await lockOrganisation(db, orgId);
+    const holiday = await queries.insertHoliday(db, orgId, input);
+    await recordHolidayChange(context, db, 'created', holiday);
+    return holiday;
+  });
+}
+
+export function editHoliday(context, holidayId, input) {
+  const {orgId} = context.actor;
+  return context.transact(async db => {
+    await lockOrganisation(db, orgId);
+    const previous = assertFound(await queries.findHoliday(db, orgId, holidayId), 'holiday');
+    const holiday = await queries.updateHoliday(db, holidayId, input);
+    await rechargeLeave(context, db, {from: previous.date, to: previous.date});
+    await recordHolidayChange(context, db, 'updated', holiday);
+    return holiday;
+  });
+}
+
+export function removeHoliday(context, holidayId) {
+  const {orgId} = context.actor;
+  return context.transact(async db => {
+    await lockOrganisation(db, orgId);
+    const holiday = assertFound(await queries.deleteHoliday(db, orgId, holidayId), 'holiday');
+    await recordHolidayChange(context, db, 'deleted', holiday);
+  });
+}
+
+/** Leave that has been taken stays charged under the working week of its time. */
+export function editWorkingWeek(context, input) {
+  const {orgId} = context.actor;
+  const workingDays = [...new Set(input.workingDays)].sort();
+  return context.transact(async db => {
+    await queries.setWorkingDays(db, orgId, workingDays);
+    await rechargeLeave(context, db, {from: await getToday(context, db)});
+    await recordAuditEvent(context, db, describeWorkingWeekChange(workingDays));
+    return {workingDays};
+  });
+}

@@ -1,0 +1,10 @@
+/**
+ * Returns the organisation's calendar settings and blocks lockOrganisation until the commit, so
+ * that its members, holidays and working week stay as read. Share locks do not block each other.
+ */
+export function shareLockOrganisation(db, orgId) {
+  return db.queryRow(
+    'SELECT id, time_zone, working_days FROM organisations WHERE id = $1 FOR SHARE',
+    [orgId],
+  );
+}

@@ -44,11 +44,11 @@ export const organisationCodeSchema = object({
     .required(),
 });
 
-export const hostSearchQuerySchema = object({
+export const hostSearchQuerySchema = organisationCodeSchema.shape({
   search: nameField().min(MIN_HOST_SEARCH_LENGTH).required(),
 });
 
-export const slotQuerySchema = object({
+export const slotQuerySchema = organisationCodeSchema.shape({
   siteId: uuidField().required(),
   date: dateField().required(),
 });

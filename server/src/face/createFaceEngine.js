@@ -1,7 +1,8 @@
 import {computeMatchScore} from './computeMatchScore.js';
 import {createFaceWorkerPool} from './createFaceWorkerPool.js';
 import {assessCapture} from './decision/assessCapture.js';
-import {CAMERA_TYPES, selectLivenessThresholds} from './decision/livenessThresholds.js';
+import {CAMERA_TYPES} from './decision/livenessSettings.js';
+import {selectLivenessPolicy} from './decision/selectLivenessPolicy.js';
 import {decodeTemplate, encodeTemplate} from './template.js';
 
 const MAX_FRAME_COUNT = 3;
@@ -17,45 +18,54 @@ function assertCapture(frames, cameraType) {
   }
 }
 
-function listFingerprints(measurements) {
-  return measurements.map(({fingerprint}) => Buffer.from(fingerprint, 'hex'));
+function findSharpestIndex(faces) {
+  const sharpnessValues = faces.map(face => face.quality.sharpness);
+  return sharpnessValues.indexOf(Math.max(...sharpnessValues));
 }
 
-/** Starts the face engine. docs/face-verification.md describes its results. */
+/** Starts the face engine. docs/face-verification.md describes its parameters and results. */
 export async function createFaceEngine({workerCount, maxQueueLength} = {}) {
   const pool = await createFaceWorkerPool({workerCount, maxQueueLength});
 
+  async function assessFrames(frames, camera) {
+    assertCapture(frames, camera.cameraType);
+    const measurement = await pool.runTask('measureFrames', {frames});
+    const {verdict, embedding, networkLogit} = assessCapture(
+      measurement,
+      selectLivenessPolicy(camera),
+    );
+    const frameFingerprints = measurement.fingerprints.map(hex => Buffer.from(hex, 'hex'));
+    return {
+      result: {...verdict, frameFingerprints},
+      faces: measurement.faces,
+      embedding,
+      networkLogit,
+    };
+  }
+
   async function enrolFace({frames, cameraType = 'phone'}) {
-    assertCapture(frames, cameraType);
-    const measurements = await pool.runTask('measureFrames', {frames});
-    const thresholds = selectLivenessThresholds({cameraType});
-    const {verdict, embedding, livenessLogit} = assessCapture(measurements, thresholds);
-    const result = {...verdict, frameFingerprints: listFingerprints(measurements)};
-    if (verdict.liveness !== 'live') {
+    const {result, faces, embedding, networkLogit} = await assessFrames(frames, {cameraType});
+    if (result.liveness !== 'live') {
       return {...result, template: null, portrait: null};
     }
     const portrait = await pool.runTask('createPortrait', {
-      frame: frames[0],
-      box: measurements[0].face.box,
+      frame: frames[findSharpestIndex(faces)],
     });
     return {
       ...result,
-      template: encodeTemplate({cameraType, livenessLogit, embedding}),
+      template: encodeTemplate({cameraType, networkLogit, embedding}),
       portrait: Buffer.from(portrait),
     };
   }
 
   async function verifyFace({frames, cameraType = 'phone', template, isCameraApproved = false}) {
-    assertCapture(frames, cameraType);
     const enrolment = decodeTemplate(template);
-    const measurements = await pool.runTask('measureFrames', {frames});
-    const thresholds = selectLivenessThresholds({cameraType, enrolment, isCameraApproved});
-    const {verdict, embedding} = assessCapture(measurements, thresholds);
-    return {
-      ...verdict,
-      frameFingerprints: listFingerprints(measurements),
-      matchScore: embedding ? computeMatchScore(embedding, enrolment.embedding) : null,
-    };
+    const {result, embedding} = await assessFrames(frames, {
+      cameraType,
+      enrolment,
+      isCameraApproved,
+    });
+    return {...result, matchScore: embedding && computeMatchScore(embedding, enrolment.embedding)};
   }
 
   function extractEmbedding(image, {selection = 'central'} = {}) {

@@ -3,7 +3,7 @@ import {alignFace} from './image/alignFace.js';
 import {computeCentre} from './image/boxes.js';
 import {decodeImage} from './image/decodeImage.js';
 import {encodePortrait} from './image/encodePortrait.js';
-import {measureFrame} from './measureFrame.js';
+import {measureCapture} from './measureCapture.js';
 import {computeEmbedding} from './models/computeEmbedding.js';
 import {detectFaces} from './models/detectFaces.js';
 import {loadModels} from './models/loadModels.js';
@@ -21,11 +21,14 @@ async function measureFrames({frames}) {
   for (const frame of frames) {
     images.push(await decodeImage(frame, MAX_FRAME_SIDE));
   }
-  return Promise.all(images.map(image => measureFrame(models, image)));
+  return measureCapture(models, images);
 }
 
-async function createPortrait({frame, box}) {
-  return encodePortrait(await decodeImage(frame, MAX_FRAME_SIDE), box);
+async function createPortrait({frame}) {
+  const image = await decodeImage(frame, MAX_FRAME_SIDE);
+  const wholeImageBox = {left: 0, top: 0, width: image.width, height: image.height};
+  const [box = wholeImageBox] = await detectFaces(models, image);
+  return encodePortrait(image, box);
 }
 
 function findCentralBox(boxes, image) {

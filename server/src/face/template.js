@@ -1,15 +1,15 @@
-import {CAMERA_TYPES} from './decision/livenessThresholds.js';
+import {CAMERA_TYPES} from './decision/livenessSettings.js';
 import {EMBEDDING_LENGTH} from './embeddings.js';
 
 /** Changes whenever the weights, the preprocessing or the layout below make templates incomparable. */
 export const FACE_MODEL_ID = 'faceplugin-0.0.1/1';
 
 // Layout: model id (ASCII, padded with spaces), index in CAMERA_TYPES (uint8),
-// liveness logit of the enrolment (float32), embedding (int8).
+// network logit of the enrolment (float32), embedding (int8).
 const MODEL_ID_LENGTH = 24;
 const CAMERA_TYPE_OFFSET = MODEL_ID_LENGTH;
-const LIVENESS_LOGIT_OFFSET = CAMERA_TYPE_OFFSET + 1;
-const EMBEDDING_OFFSET = LIVENESS_LOGIT_OFFSET + 4;
+const NETWORK_LOGIT_OFFSET = CAMERA_TYPE_OFFSET + 1;
+const EMBEDDING_OFFSET = NETWORK_LOGIT_OFFSET + 4;
 const TEMPLATE_LENGTH = EMBEDDING_OFFSET + EMBEDDING_LENGTH;
 
 function quantiseEmbedding(embedding) {
@@ -17,11 +17,11 @@ function quantiseEmbedding(embedding) {
   return Int8Array.from(embedding, value => Math.round(value * scale));
 }
 
-export function encodeTemplate({cameraType, livenessLogit, embedding}) {
+export function encodeTemplate({cameraType, networkLogit, embedding}) {
   const template = Buffer.alloc(TEMPLATE_LENGTH);
   template.write(FACE_MODEL_ID.padEnd(MODEL_ID_LENGTH), 'ascii');
   template.writeUInt8(CAMERA_TYPES.indexOf(cameraType), CAMERA_TYPE_OFFSET);
-  template.writeFloatLE(livenessLogit, LIVENESS_LOGIT_OFFSET);
+  template.writeFloatLE(networkLogit, NETWORK_LOGIT_OFFSET);
   template.set(quantiseEmbedding(embedding), EMBEDDING_OFFSET);
   return template;
 }
@@ -46,7 +46,7 @@ export function decodeTemplate(template) {
   }
   return {
     cameraType: CAMERA_TYPES[template.readUInt8(CAMERA_TYPE_OFFSET)],
-    livenessLogit: template.readFloatLE(LIVENESS_LOGIT_OFFSET),
+    networkLogit: template.readFloatLE(NETWORK_LOGIT_OFFSET),
     embedding: new Int8Array(
       template.buffer,
       template.byteOffset + EMBEDDING_OFFSET,

@@ -1,4 +1,4 @@
-import {computeMean} from '../statistics.js';
+import {computeMean} from '../arithmetic.js';
 
 export function computeCentroid(points) {
   return {x: computeMean(points.map(({x}) => x)), y: computeMean(points.map(({y}) => y))};

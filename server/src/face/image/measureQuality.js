@@ -1,4 +1,4 @@
-import {computeQuantile, computeVariance} from '../statistics.js';
+import {computeQuantile, computeVariance} from '../arithmetic.js';
 import {ALIGNED_FACE_SIDE} from './alignFace.js';
 import {computeCentre} from './boxes.js';
 import {computeCentroid} from './fitSimilarityTransform.js';
@@ -6,6 +6,9 @@ import {computeLuma} from './warpImage.js';
 
 // Eyebrows to mouth in the aligned face: no hair and no background.
 const INNER_FACE = {left: 24, top: 36, side: 64};
+
+// The back of a head can be detected with less.
+const MIN_SECOND_FACE_CONFIDENCE = 0.9;
 
 function measureInnerFace(alignedFace) {
   const luma = computeLuma(alignedFace);
@@ -40,12 +43,12 @@ function measureYaw([leftEye, rightEye, nose, ...mouthCorners]) {
   return Math.abs(projection) / (axisX ** 2 + axisY ** 2);
 }
 
-/** Measures what the quality gate judges. `boxes` holds every face, largest first. */
-export function measureQuality({image, boxes, keypoints, alignedFace}) {
-  const [box, secondBox] = boxes;
+/** Measures what the quality gate judges. `secondBox` is the next largest face, if any. */
+export function measureQuality({image, box, secondBox, keypoints}, alignedFace) {
   const centre = computeCentre(box);
   return {
-    secondFaceRatio: secondBox ? secondBox.height / box.height : 0,
+    secondFaceRatio:
+      secondBox?.confidence >= MIN_SECOND_FACE_CONFIDENCE ? secondBox.height / box.height : 0,
     faceHeightPx: box.height,
     faceSizeRatio: Math.max(box.width / image.width, box.height / image.height),
     centreOffsetRatio: Math.max(

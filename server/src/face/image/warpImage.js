@@ -1,5 +1,8 @@
+import {interpolate} from '../arithmetic.js';
+import {convertToLuma} from './sampleLuma.js';
+
 /**
- * Samples an RGB image bilinearly, without antialiasing, as the networks' training did.
+ * Samples an RGB image bilinearly. Antialiasing would remove detail that reveals a screen.
  * `transform` maps the output pixel (column, row) to the source position
  * (a * column - b * row + x, b * column + a * row + y). Positions outside repeat the border.
  * Returns planes of 0..255 that are views of one planar BGR array, `bgr`.
@@ -43,10 +46,6 @@ export function warpImage(image, transform, outputWidth, outputHeight = outputWi
   };
 }
 
-function interpolate(from, to, weight) {
-  return from + (to - from) * weight;
-}
-
 /** Scales the region that starts at (`left`, `top`) and is `width` pixels wide to the output size. */
 export function cropImage(image, {left, top, width}, outputWidth, outputHeight) {
   const scale = width / outputWidth;
@@ -55,11 +54,10 @@ export function cropImage(image, {left, top, width}, outputWidth, outputHeight) 
   return warpImage(image, transform, outputWidth, outputHeight);
 }
 
-/** Rec. 601 luma, 0..255. */
 export function computeLuma({red, green, blue}) {
   const luma = new Float32Array(red.length);
   for (let index = 0; index < luma.length; index++) {
-    luma[index] = 0.299 * red[index] + 0.587 * green[index] + 0.114 * blue[index];
+    luma[index] = convertToLuma(red[index], green[index], blue[index]);
   }
   return luma;
 }

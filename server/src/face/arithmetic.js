@@ -12,3 +12,11 @@ export function computeQuantile(values, fraction) {
   const sortedValues = Float64Array.from(values).sort();
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
 }
+
+export function clamp(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function interpolate(from, to, fraction) {
+  return from + (to - from) * fraction;
+}

@@ -92,8 +92,11 @@ CREATE TABLE attendance_corrections (
   record_id uuid NOT NULL REFERENCES attendance_records ON DELETE CASCADE,
   site_id uuid NOT NULL,
   origin text NOT NULL CHECK (origin IN ('regularisation', 'admin')),
+  regularisation_id uuid UNIQUE REFERENCES regularisation_requests ON DELETE SET NULL,
   in_at timestamptz,
   out_at timestamptz,
+  previous_in_at timestamptz,
+  previous_out_at timestamptz,
   -- Null once the employee or the author has been deleted.
   reason text,
   author_id uuid REFERENCES people ON DELETE SET NULL,
@@ -106,3 +109,6 @@ CREATE INDEX attendance_corrections_record_index
   ON attendance_corrections (record_id, sequence_number);
 CREATE INDEX attendance_corrections_site_index ON attendance_corrections (org_id, site_id);
 CREATE INDEX attendance_corrections_author_index ON attendance_corrections (author_id);
+
+-- The attendance sheet lists active and deactivated employees together.
+CREATE INDEX people_sheet_index ON people (org_id, sort_name, id);

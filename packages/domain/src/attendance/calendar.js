@@ -7,51 +7,36 @@ export function addCalendarDays(date, dayCount) {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
-export function getMonthRange(month) {
-  return {from: `${month}-01`, to: moment.utc(month).endOf('month').format(DATE_FORMAT)};
-}
-
-function getDayStatus({date, record, holidayName, isWorkingWeekday, leave}, employment) {
-  const {today, joinedOn, leftOn} = employment;
+function getDayStatus({date, record, holidayName, leaveDays}, calendar) {
+  const {workingDates, today, joinedOn, leftOn} = calendar;
   if (record?.inAt) return record.status;
   if (holidayName) return 'holiday';
-  if (!isWorkingWeekday) return 'day_off';
-  if (leave) return 'leave';
+  if (leaveDays > 0) return 'leave';
+  if (!workingDates.includes(date)) return 'day_off';
   if (date < joinedOn || date > today || (leftOn && date >= leftOn)) return 'none';
   return date === today ? 'not_in' : 'absent';
 }
 
 /**
- * One person's day as `{date, status, holidayName, isHalfDayLeave, record}`. `status` is present,
+ * One person's day as `{date, status, record, holidayName, leaveDays}`. `status` is present,
  * partial, absent, leave, holiday, day_off, not_in (today), or none (in the future or outside the
- * employment). `records` have their `status`; `leaves` are approved.
+ * employment). `calendar` is `{records, leaveDays, holidays, workingDates, today, joinedOn, leftOn}`.
  */
-export function describeDay(date, {records, leaves, holidays, workingDays, ...employment}) {
-  const record = records.find(candidate => candidate.date === date) ?? null;
-  const leave = leaves.find(({from, to}) => from <= date && date <= to);
-  const holidayName = holidays.find(holiday => holiday.date === date)?.name ?? null;
-  const isWorkingWeekday = workingDays.includes(moment.utc(date).isoWeekday());
-  return {
+export function describeDay(date, calendar) {
+  const findByDate = rows => rows.find(row => row.date === date) ?? null;
+  const leaveDay = findByDate(calendar.leaveDays);
+  const leaveDayLength = leaveDay?.halfDay ? 0.5 : 1;
+  const day = {
     date,
-    status: getDayStatus({date, record, holidayName, isWorkingWeekday, leave}, employment),
-    holidayName,
-    isHalfDayLeave: Boolean(leave?.halfDay) && isWorkingWeekday && !holidayName,
-    record,
+    record: findByDate(calendar.records),
+    holidayName: findByDate(calendar.holidays)?.name ?? null,
+    leaveDays: leaveDay ? leaveDayLength : 0,
   };
-}
-
-export function listDates({from, to}) {
-  const dayCount = moment.utc(to).diff(moment.utc(from), 'days') + 1;
-  return Array.from({length: dayCount}, (_, index) => addCalendarDays(from, index));
+  return {...day, status: getDayStatus(day, calendar)};
 }
 
 export function isFaultyDay(day) {
   return FAULTY_STATUSES.includes(day.status);
-}
-
-function countLeaveDays({status, isHalfDayLeave}) {
-  if (isHalfDayLeave) return 0.5;
-  return status === 'leave' ? 1 : 0;
 }
 
 export function summariseDays(days) {
@@ -62,8 +47,20 @@ export function summariseDays(days) {
     presentDays: countStatus('present'),
     partialDays: countStatus('partial'),
     absentDays: countStatus('absent'),
-    leaveDays: days.reduce((sum, day) => sum + countLeaveDays(day), 0),
+    leaveDays: days.reduce((sum, day) => sum + day.leaveDays, 0),
     workedMinutes,
     averageMinutes: completedDayCount > 0 ? Math.round(workedMinutes / completedDayCount) : 0,
   };
+}
+
+/** The record that Home shows: today's, or a night shift that is in progress or ended today. */
+export function findCurrentRecord({records, today}) {
+  const startedRecords = records.filter(record => record.inAt);
+  const isCurrentNightShift = ({outAt, status}) =>
+    outAt ? outAt.startsWith(today) : status === 'present';
+  return (
+    startedRecords.find(record => record.date === today) ??
+    startedRecords.find(isCurrentNightShift) ??
+    null
+  );
 }

@@ -1,5 +1,5 @@
 import {ApiError} from '../errors/index.js';
-import {addCalendarDays} from './calendar.js';
+import {addCalendarDays, isFaultyDay} from './calendar.js';
 import {MAX_PENDING_REGULARISATIONS, REGULARISATION_WINDOW_DAYS} from './limits.js';
 
 export function getRegularisationWindow(today) {
@@ -9,6 +9,11 @@ export function getRegularisationWindow(today) {
 export function isInRegularisationWindow(date, today) {
   const {from, to} = getRegularisationWindow(today);
   return from <= date && date <= to;
+}
+
+/** The faulty days that have no pending request, latest first. */
+export function listDaysToRegularise(days, pendingDates) {
+  return days.filter(day => isFaultyDay(day) && !pendingDates.includes(day.date)).reverse();
 }
 
 /** `pendingDates` are the dates of the person's pending requests. */

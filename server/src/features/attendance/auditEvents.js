@@ -1,0 +1,17 @@
+import {formatDateText} from '../../platform/time.js';
+import {describeCorrectedTimes} from './describeCorrectedTimes.js';
+
+export function describeCorrectionEvent(correction) {
+  const {personId, date, reason} = correction;
+  const times = describeCorrectedTimes(correction);
+  const year = date.slice(0, 4);
+  return {
+    action: 'attendance.corrected',
+    subjectPersonId: personId,
+    comment: reason,
+    descriptions: {
+      en: `Corrected the attendance of ${formatDateText(date, 'en')} ${year}: ${times.en}`,
+      es: `Corrigió la asistencia del ${formatDateText(date, 'es')} ${year}: ${times.es}`,
+    },
+  };
+}

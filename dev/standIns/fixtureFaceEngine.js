@@ -45,7 +45,7 @@ export function createFixtureFaceEngine() {
     if (assessment.liveness !== 'live') return {...assessment, template: null, portrait: null};
     const {faceName, portrait = SILHOUETTE_JPEG} = currentResult;
     const embedding = createFixtureEmbedding(faceName);
-    const template = encodeTemplate({cameraType, livenessLogit: 0, embedding});
+    const template = encodeTemplate({cameraType, networkLogit: 0, embedding});
     return {...assessment, template, portrait};
   }
 

@@ -1,7 +1,7 @@
+import {CAMERA_TYPES} from '@portico/domain/face';
 import {computeMatchScore} from './computeMatchScore.js';
 import {createFaceWorkerPool} from './createFaceWorkerPool.js';
 import {assessCapture} from './decision/assessCapture.js';
-import {CAMERA_TYPES} from './decision/livenessSettings.js';
 import {selectLivenessPolicy} from './decision/selectLivenessPolicy.js';
 import {decodeTemplate, encodeTemplate} from './template.js';
 

@@ -3,7 +3,7 @@ import {measureBorder} from './cues/measureBorder.js';
 import {measureMoire} from './cues/measureMoire.js';
 import {measureSharedMotion} from './cues/measureSharedMotion.js';
 import {alignFace} from './image/alignFace.js';
-import {measureQuality} from './image/measureQuality.js';
+import {measureFrameExposure, measureQuality} from './image/measureQuality.js';
 import {normaliseHandedness} from './image/normaliseHandedness.js';
 import {computeEmbedding} from './models/computeEmbedding.js';
 import {computeNetworkLogit} from './models/computeNetworkLogit.js';
@@ -14,17 +14,10 @@ function computeFingerprint(image) {
   return createHash('sha256').update(image.pixels).digest('hex');
 }
 
-/** Returns a view of the largest face in each image, or null when an image has no face. */
-async function locateFaces(models, images) {
-  const views = [];
-  for (const image of images) {
-    const [box, secondBox] = await detectFaces(models, image);
-    if (!box) {
-      return null;
-    }
-    views.push({image, box, secondBox, keypoints: await locateKeypoints(models, image, box)});
-  }
-  return views;
+/** A view is an image with the box and keypoints of its largest face, if it has one. */
+async function createView(models, image) {
+  const [box, secondBox] = await detectFaces(models, image);
+  return {image, box, secondBox, keypoints: box && (await locateKeypoints(models, image, box))};
 }
 
 async function measureFace(models, view) {
@@ -38,13 +31,16 @@ async function measureFace(models, view) {
 
 /**
  * Measures the decoded frames of one capture for `assessCapture`, and decides nothing.
- * `faces` and `cues` are null when a frame has no face.
+ * When a frame has no face, `faces` is null and `exposure` is that frame's.
  */
 export async function measureCapture(models, images) {
   const fingerprints = images.map(computeFingerprint);
-  const views = await locateFaces(models, normaliseHandedness(images));
-  if (!views) {
-    return {fingerprints, faces: null, cues: null};
+  const views = await Promise.all(
+    normaliseHandedness(images).map(image => createView(models, image)),
+  );
+  const facelessView = views.find(view => !view.box);
+  if (facelessView) {
+    return {fingerprints, faces: null, exposure: measureFrameExposure(facelessView.image)};
   }
   return {
     fingerprints,

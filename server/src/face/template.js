@@ -1,4 +1,4 @@
-import {CAMERA_TYPES} from './decision/livenessSettings.js';
+import {CAMERA_TYPES} from '@portico/domain/face';
 import {EMBEDDING_LENGTH} from './embeddings.js';
 
 /** Changes whenever the weights, the preprocessing or the layout below make templates incomparable. */

@@ -1,7 +1,7 @@
 import {computeMean} from '../arithmetic.js';
 import {averageEmbeddings, computeCosine} from '../embeddings.js';
 import {computeLivenessLogit} from './computeLivenessLogit.js';
-import {findQualityIssue} from './findQualityIssue.js';
+import {explainMissingFace, findQualityIssue} from './findQualityIssue.js';
 
 // About 1 pair of strangers in 5,000 reaches the first cosine; 1 genuine pair in 300 falls below
 // the second. Between them the capture is uncertain.
@@ -56,9 +56,9 @@ function decideVerdict({faces, fingerprints}, livenessLogit, policy) {
  * Returns the `verdict`, and the capture's `embedding` and `networkLogit` (null without a face).
  */
 export function assessCapture(measurement, policy) {
-  const {faces} = measurement;
+  const {faces, exposure} = measurement;
   if (!faces) {
-    const verdict = {...createRetryVerdict('no_face'), livenessScore: null};
+    const verdict = {...createRetryVerdict(explainMissingFace(exposure)), livenessScore: null};
     return {verdict, embedding: null, networkLogit: null};
   }
   const livenessLogit = computeLivenessLogit(measurement, policy.cueWeights);

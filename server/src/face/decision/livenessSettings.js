@@ -1,5 +1,3 @@
-export const CAMERA_TYPES = ['phone', 'webcam'];
-
 /**
  * Thresholds are liveness logits; a weight is the logit that one unit of its cue subtracts.
  * The network scores laptop webcams far lower than phones. Shared motion and borders apply to

@@ -1,0 +1,16 @@
+import {ClientProvider} from '@portico/client/store';
+import {BrowserRouter} from 'react-router';
+import {AppRoutes} from './routing/AppRoutes.jsx';
+import {ThemeProvider} from './theme/ThemeProvider.jsx';
+
+export function App({store, services}) {
+  return (
+    <ClientProvider store={store} services={services}>
+      <ThemeProvider>
+        <BrowserRouter>
+          <AppRoutes />
+        </BrowserRouter>
+      </ThemeProvider>
+    </ClientProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import classes from './DialogActions.module.css';
+
+export function DialogActions({children}) {
+  return <div className={classes.actions}>{children}</div>;
+}

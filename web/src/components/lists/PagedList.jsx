@@ -1,0 +1,15 @@
+import {Fragment} from 'react';
+import {ListStates} from './ListStates.jsx';
+import {RowList} from './RowList.jsx';
+
+export function PagedList({list, renderItem, emptyState, getKey = item => item.id}) {
+  return (
+    <ListStates list={list} emptyState={emptyState}>
+      <RowList>
+        {list.items.map(item => (
+          <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>
+        ))}
+      </RowList>
+    </ListStates>
+  );
+}

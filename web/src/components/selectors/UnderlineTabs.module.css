@@ -1,0 +1,49 @@
+.root {
+  min-width: 0;
+}
+
+.list {
+  flex-wrap: nowrap;
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--portico-border);
+  scrollbar-width: none;
+}
+
+.list::before {
+  content: none;
+}
+
+.tab {
+  min-height: 2.75rem;
+  padding-inline: 1rem;
+  border-radius: 0.5rem 0.5rem 0 0;
+  background: none;
+  color: var(--portico-text-secondary);
+  font: 500 0.875rem/1.25rem var(--portico-font-heading);
+}
+
+.tab:focus-visible {
+  outline-offset: -2px;
+}
+
+.tab[data-active] {
+  color: var(--portico-primary);
+}
+
+.count {
+  padding: 0.125rem 0.5rem;
+  border-radius: var(--portico-radius-pill);
+  background: var(--portico-primary-tint);
+  color: var(--portico-primary);
+  font: var(--portico-type-small-label);
+}
+
+.panel {
+  display: flex;
+  flex-direction: column;
+  gap: 1rem;
+}
+
+.panel:not(:empty) {
+  padding-top: 1rem;
+}

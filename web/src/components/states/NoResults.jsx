@@ -1,0 +1,13 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from './EmptyState.jsx';
+
+export function NoResults() {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('common.noResults')}
+      message={t('common.noResultsMessage')}
+    />
+  );
+}

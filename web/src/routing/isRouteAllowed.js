@@ -1,0 +1,3 @@
+export function isRouteAllowed(route, audiences) {
+  return route.audiences.some(audience => audiences.includes(audience));
+}

@@ -1,0 +1,8 @@
+export const appState = {
+  subscribe(listener) {
+    const reportVisibility = () => listener(document.visibilityState === 'visible');
+    reportVisibility();
+    document.addEventListener('visibilitychange', reportVisibility);
+    return () => document.removeEventListener('visibilitychange', reportVisibility);
+  },
+};

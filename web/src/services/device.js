@@ -1,0 +1,4 @@
+export const device = {
+  getLanguage: () => navigator.language,
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};

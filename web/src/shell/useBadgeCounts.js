@@ -1,0 +1,4 @@
+/** The count beside each navigation entry, by screen name. */
+export function useBadgeCounts() {
+  return {};
+}

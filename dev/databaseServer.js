@@ -10,14 +10,18 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-export async function withDatabaseServer(work) {
-  const client = new pg.Client({connectionString: DATABASE_SERVER_URL});
+export async function withDatabase(databaseUrl, work) {
+  const client = new pg.Client({connectionString: databaseUrl});
   await client.connect();
   try {
     return await work(client);
   } finally {
     await client.end();
   }
+}
+
+export function withDatabaseServer(work) {
+  return withDatabase(DATABASE_SERVER_URL, work);
 }
 
 export async function hasDatabase(client, databaseName) {

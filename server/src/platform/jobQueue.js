@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import {runTransaction} from './database/database.js';
 
 const BATCH_SIZE = 50;
 const POLLING_INTERVAL_SECONDS = 1;
@@ -11,6 +12,17 @@ export const MAX_JOB_ATTEMPTS = RETRY_OPTIONS.retryLimit + 1;
 // A failed scheduled job is not retried, because its next run covers the same rows.
 const SCHEDULED_OPTIONS = {policy: 'stately', retryLimit: 0, expireInSeconds: 600};
 
+// Creating a queue adds a table partition. Two processes that do so at once deadlock.
+function startWithQueues(pool, boss, definitions) {
+  return runTransaction(pool, async db => {
+    await db.execute(`SELECT pg_advisory_xact_lock(hashtext('portico job queues'))`);
+    await boss.start();
+    for (const {name, cron} of definitions) {
+      await boss.createQueue(name, cron ? SCHEDULED_OPTIONS : RETRY_OPTIONS);
+    }
+  });
+}
+
 /**
  * A job definition is `{name, cron?, run(context, data)}`. Handlers can run more than once for one
  * job. Job data holds row ids only: it outlives the deletion of a person.
@@ -22,10 +34,7 @@ export async function createJobQueue({pool, logger, definitions, runsWorkers}) {
     schedule: runsWorkers,
   });
   boss.on('error', error => logger.error({err: error}, 'job queue error'));
-  await boss.start();
-  for (const {name, cron} of definitions) {
-    await boss.createQueue(name, cron ? SCHEDULED_OPTIONS : RETRY_OPTIONS);
-  }
+  await startWithQueues(pool, boss, definitions);
 
   /** Enqueues one job per element of dataList, atomically with the transaction. */
   async function enqueue(transaction, name, dataList, {delaySeconds = 0} = {}) {

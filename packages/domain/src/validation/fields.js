@@ -13,8 +13,9 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]
 // Every builder returns an optional field, and a blank string counts as absent.
 // Add .required(), or .nullable().default(null).
 
-function normaliseBlank(value) {
-  return typeof value === 'string' ? value.trim() || undefined : value;
+// Multipart encoding turns each line break into CRLF, which would count twice towards a limit.
+function normaliseText(value) {
+  return typeof value === 'string' ? value.replace(/\r\n/g, '\n').trim() || undefined : value;
 }
 
 function convertToLowerCase(value) {
@@ -28,7 +29,7 @@ function isSupportedDate(parsedDate) {
 /** A trimmed string that satisfies isValid. Clients translate `rule`; `expectation` is technical. */
 export function formattedField(rule, expectation, isValid) {
   return string()
-    .transform(normaliseBlank)
+    .transform(normaliseText)
     .test({
       name: rule,
       message: `\${path} must be ${expectation}`,
@@ -38,7 +39,7 @@ export function formattedField(rule, expectation, isValid) {
 }
 
 export function textField(maxLength) {
-  return string().transform(normaliseBlank).max(maxLength);
+  return string().transform(normaliseText).max(maxLength);
 }
 
 /** Single-line text: runs of white space, line breaks included, collapse to one space. */
@@ -49,7 +50,7 @@ export function nameField(maxLength = MAX_NAME_LENGTH) {
 }
 
 export function enumField(values) {
-  return string().transform(normaliseBlank).oneOf(values);
+  return string().transform(normaliseText).oneOf(values);
 }
 
 /** A finite number. A decimal comma is accepted, as Spanish keypads offer no point. */

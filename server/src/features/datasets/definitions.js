@@ -12,7 +12,8 @@ const ATTENDANCE = {
     record.id, record.date, ${EMPLOYEE_COLUMNS}, ${SITE_COLUMNS},
     format_zoned(record.in_at, site.time_zone) AS in_at,
     format_zoned(record.out_at, site.time_zone) AS out_at,
-    floor(extract(epoch FROM record.out_at - record.in_at) / 60)::integer AS worked_minutes,
+    (floor(date_part('epoch', record.out_at) / 60) - floor(date_part('epoch', record.in_at) / 60))::integer
+      AS worked_minutes,
     CASE
       WHEN record.in_at IS NULL THEN 'absent'
       WHEN record.out_at IS NULL AND record.open_until <= clock.time THEN 'partial'

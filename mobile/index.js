@@ -3,4 +3,4 @@ import {registerApp} from './src/registerApp.js';
 import {createCrashReporter} from './src/services/createCrashReporter.js';
 import {deviceServices} from './src/services/deviceServices.js';
 
-registerApp({...deviceServices, crashReporter: createCrashReporter()});
+registerApp({...deviceServices, isHttpsRequired: true, crashReporter: createCrashReporter()});

@@ -4,7 +4,7 @@ import {NETWORK_ERROR} from '../../test/fakeServer/axiosAdapter.js';
 import {createFakeServer} from '../../test/fakeServer/createFakeServer.js';
 import {createCrashReporterStub} from '../dev/createCrashReporterStub.js';
 import {App} from '../src/App.js';
-import {navigateToScreen} from '../src/navigation/navigationRef.js';
+import {navigateToScreen, navigationRef} from '../src/navigation/navigationRef.js';
 import {deviceServices} from '../src/services/deviceServices.js';
 import {advanceTimers, setOffline} from './deviceActions.js';
 import {deviceState} from './deviceState.js';
@@ -52,4 +52,8 @@ export async function renderApp({
   if (isOffline) await setOffline(true);
   if (screen) await act(async () => navigateToScreen(screen, params));
   return {server, services};
+}
+
+export function getCurrentScreenName() {
+  return navigationRef.getCurrentRoute().name;
 }

@@ -1,5 +1,5 @@
 import {i18n} from '@portico/client/i18n';
-import {cleanup, configure} from '@testing-library/react-native/pure';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import {format} from 'node:util';
 import {AppState, Linking, useColorScheme, View} from 'react-native';
 import {storage} from '../src/services/storage.js';
@@ -37,8 +37,8 @@ beforeEach(async () => {
   await storage.clear();
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   jest.clearAllTimers();
   if (consoleMessages.length > 0) {
     throw new Error(

@@ -1,5 +1,6 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import moment from 'moment';
+import {advanceTimers} from './deviceActions.js';
 
 /** Returns queries over the top sheet if one is open, else over the screen. */
 export function getTopLayer() {
@@ -10,9 +11,8 @@ export function getTopLayer() {
 /** Waits for the element, fires the event, and lets the requests that it starts settle. */
 async function fireOnElement(getElement, eventName, ...eventData) {
   const element = await waitFor(() => getElement(getTopLayer()));
-  await act(async () => {
-    fireEvent(element, eventName, ...eventData);
-  });
+  fireEvent(element, eventName, ...eventData);
+  await advanceTimers(0);
 }
 
 export function pressByRole(role, name) {
@@ -53,4 +53,11 @@ export function pickTime(fieldLabel, time) {
 
 export function scrollToListEnd() {
   return fireOnElement(layer => layer.getByTestId('paged-list'), 'endReached');
+}
+
+export async function signInThroughScreens(server, email) {
+  await pressButton('Get started');
+  await typeInto('Email', email);
+  await pressButton('Send code');
+  await typeInto('Six-digit code', server.readSignInCode(email));
 }

@@ -1,11 +1,12 @@
+import {useAudiences} from '@portico/client/navigation';
 import {useNotificationOpening} from '@portico/client/notifications';
-import {useAccountStage, useEntryScreen, useIsAdmin} from '@portico/client/session';
+import {useAccountStage, useEntryScreen} from '@portico/client/session';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {isTablet} from 'react-native-device-info';
 import {navigationRef} from './navigationRef.js';
-import {listAvailableScreens} from './screens.js';
+import {listScreensFor} from './screens.js';
 import {TabNavigator} from './TabNavigator.js';
 import {isTab, TABS_ROUTE_NAME} from './tabs.js';
 import {useDeepLinks} from './useDeepLinks.js';
@@ -17,10 +18,10 @@ const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
   const stage = useAccountStage();
-  const isAdmin = useIsAdmin();
+  const audiences = useAudiences();
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
-  const screens = useMemo(() => listAvailableScreens({stage, isAdmin}), [stage, isAdmin]);
+  const screens = useMemo(() => listScreensFor(audiences), [audiences]);
   const tabScreens = screens.filter(screen => isTab(screen.name));
   const stackScreens = screens.filter(screen => !isTab(screen.name));
   const orientation = stage === 'kiosk' || isTablet() ? 'default' : 'portrait_up';
@@ -28,7 +29,7 @@ export function RootNavigator() {
   const openScreen = useScreenQueue(screens, isReady);
   useDeepLinks(openScreen);
   useEntryScreen(openScreen);
-  useNotificationOpening(useCallback(({name, params}) => openScreen(name, params), [openScreen]));
+  useNotificationOpening(({name, params}) => openScreen(name, params));
 
   return (
     <OpenScreenContext value={openScreen}>

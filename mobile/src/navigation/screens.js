@@ -2,11 +2,16 @@ import {accountScreens} from '../screens/account/accountScreens.js';
 import {activitiesScreens} from '../screens/activities/activitiesScreens.js';
 import {approvalsScreens} from '../screens/approvals/approvalsScreens.js';
 import {attendanceScreens} from '../screens/attendance/attendanceScreens.js';
+import {authScreens} from '../screens/auth/authScreens.js';
+import {employeesScreens} from '../screens/employees/employeesScreens.js';
 import {faceScreens} from '../screens/face/faceScreens.js';
 import {gateScreens} from '../screens/gate/gateScreens.js';
+import {integrationsScreens} from '../screens/integrations/integrationsScreens.js';
 import {launchScreens} from '../screens/launch/launchScreens.js';
 import {leaveScreens} from '../screens/leave/leaveScreens.js';
+import {organisationScreens} from '../screens/organisation/organisationScreens.js';
 import {overviewScreens} from '../screens/overview/overviewScreens.js';
+import {recordsScreens} from '../screens/records/recordsScreens.js';
 import {visitsScreens} from '../screens/visits/visitsScreens.js';
 
 /**
@@ -15,6 +20,7 @@ import {visitsScreens} from '../screens/visits/visitsScreens.js';
  */
 export const SCREENS = [
   ...launchScreens,
+  ...authScreens,
   ...accountScreens,
   ...attendanceScreens,
   ...leaveScreens,
@@ -24,14 +30,12 @@ export const SCREENS = [
   ...visitsScreens,
   ...gateScreens,
   ...overviewScreens,
+  ...organisationScreens,
+  ...employeesScreens,
+  ...integrationsScreens,
+  ...recordsScreens,
 ];
 
-/** Returns the screens that an account can open at its stage. */
-export function listAvailableScreens({stage, isAdmin}) {
-  const audience = stage === 'choosePath' ? 'onboarding' : stage;
-  return SCREENS.filter(
-    ({audiences}) =>
-      audiences.includes(audience) ||
-      (stage === 'employee' && isAdmin && audiences.includes('admin')),
-  );
+export function listScreensFor(audiences) {
+  return SCREENS.filter(screen => screen.audiences.some(audience => audiences.includes(audience)));
 }

@@ -1,10 +1,10 @@
 import {Keyboard} from 'react-native';
 import {Button} from '../buttons/Button.js';
 
-export function SubmitButton({form, ...buttonProps}) {
-  function submitForm() {
+export function SubmitButton({form, onSubmitted, ...buttonProps}) {
+  async function submitForm() {
     Keyboard.dismiss();
-    form.submit();
+    if (await form.submit()) onSubmitted?.();
   }
 
   return <Button isLoading={form.isSubmitting} onPress={submitForm} {...buttonProps} />;

@@ -5,15 +5,13 @@ import {OptionSearchList} from './OptionSearchList.js';
 
 export function EmployeeSearchList({onSelect, excludedIds = [], role, header}) {
   const search = useSearch();
-  const {options, isLoading, error, refetch} = useEmployeeOptions(search.term, {role});
+  const {options, list} = useEmployeeOptions(search.term, {role});
 
   return (
     <OptionSearchList
       search={search}
       options={options.filter(option => !excludedIds.includes(option.value))}
-      isLoading={isLoading}
-      error={error}
-      onRetry={refetch}
+      list={list}
       header={header}
       renderLeading={option => <Avatar name={option.label} />}
       onSelect={option => onSelect({id: option.value, name: option.label})}

@@ -21,6 +21,7 @@ export function ListRow({
   chip,
   onPress,
   hasChevron = Boolean(onPress) && !chip && !trailing,
+  isPadded = true,
   children,
   ...viewProps
 }) {
@@ -30,7 +31,7 @@ export function ListRow({
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={styles.row} {...viewProps}>
+    <Container onPress={onPress} style={[styles.row, isPadded && styles.padded]} {...viewProps}>
       {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
@@ -54,13 +55,8 @@ export function ListRow({
 }
 
 const createStyles = ({spacing}) => ({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  padded: {minHeight: 52, paddingVertical: spacing.md},
   texts: {flex: 1},
   chipRow: {flexDirection: 'row', marginTop: spacing.xs},
   extra: {gap: spacing.sm, marginTop: spacing.xs},

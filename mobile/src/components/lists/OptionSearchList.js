@@ -9,27 +9,15 @@ import {Toolbar} from '../layout/Toolbar.js';
 import {SearchField} from '../selectors/SearchField.js';
 import {ListRow} from './ListRow.js';
 
-/** The content of a picker sheet. `search` is the result of useSearch. */
-export function OptionSearchList({
-  search,
-  options,
-  isLoading,
-  error,
-  onRetry,
-  header,
-  renderLeading,
-  onSelect,
-}) {
+/** The content of a picker sheet. `list` is the paged list behind `options`, if there is one. */
+export function OptionSearchList({search, options, list, header, renderLeading, onSelect}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
 
   function renderPlaceholder() {
-    if (isLoading) return <ListSkeleton rowCount={4} />;
-    return error ? (
-      <ErrorState error={error} onRetry={onRetry} isCompact />
-    ) : (
-      <NoResults isCompact />
-    );
+    if (list?.isLoading) return <ListSkeleton rowCount={4} />;
+    if (list?.error) return <ErrorState error={list.error} onRetry={list.refetch} isCompact />;
+    return <NoResults isCompact />;
   }
 
   return (
@@ -56,6 +44,7 @@ export function OptionSearchList({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header || null}
         ListEmptyComponent={renderPlaceholder()}
+        onEndReached={list?.loadMore}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -1,7 +1,11 @@
 import {ConfirmSheet} from './ConfirmSheet.js';
 
 /** Binds a ConfirmSheet to the result of useConfirmation. */
-export function ConfirmationSheet({confirmation, children}) {
+export function ConfirmationSheet({confirmation, onConfirmed, children}) {
+  async function confirmAction() {
+    if (await confirmation.confirm()) onConfirmed?.();
+  }
+
   return (
     <ConfirmSheet
       isOpen={confirmation.isOpen}
@@ -9,7 +13,8 @@ export function ConfirmationSheet({confirmation, children}) {
       title={confirmation.title}
       message={confirmation.message}
       confirmLabel={confirmation.confirmLabel}
-      onConfirm={confirmation.confirm}
+      cancelLabel={confirmation.cancelLabel}
+      onConfirm={confirmAction}
       tone={confirmation.isDestructive ? 'danger' : 'primary'}
       isLoading={confirmation.isRunning}
       errorText={confirmation.errorText}

@@ -2,14 +2,8 @@ import {getMenuSections} from '@portico/client/navigation';
 import {usePerson} from '@portico/client/session';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Avatar,
-  ListCard,
-  ListRow,
-  Screen,
-  SectionHeader,
-  TabHeader,
-} from '../../components/index.js';
+import {ListCard, ListRow, Screen, SectionHeader, TabHeader} from '../../components/index.js';
+import {AccountCard} from './AccountCard.js';
 
 const SECTION_TONES = {
   work: 'primary',
@@ -26,14 +20,7 @@ export function MoreScreen({navigation}) {
 
   return (
     <Screen header={<TabHeader title={t('navigation.screens.More')} />}>
-      <ListCard>
-        <ListRow
-          leading={<Avatar name={person.name} tone="accent" size={56} />}
-          title={person.name}
-          subtitle={person.email}
-          caption={person.organisation?.name ?? person.company}
-        />
-      </ListCard>
+      <AccountCard />
       {getMenuSections(person).map(section => (
         <Fragment key={section.key}>
           <SectionHeader title={section.title} />

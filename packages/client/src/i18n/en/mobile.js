@@ -5,6 +5,11 @@ export const mobile = {
   greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
   unreadNotifications_one: 'Notifications, {{count}} unread',
   unreadNotifications_other: 'Notifications, {{count}} unread',
+  version: 'Portico {{version}}',
+  server: {
+    title: 'Connect to your server',
+    message: 'Enter the Portico address of the organisation that you work for or are visiting.',
+  },
   permissions: {
     camera: {
       title: 'Allow camera access',

@@ -5,6 +5,12 @@ export const mobile = {
   greeting: {morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches'},
   unreadNotifications_one: 'Notificaciones, {{count}} sin leer',
   unreadNotifications_other: 'Notificaciones, {{count}} sin leer',
+  version: 'Portico {{version}}',
+  server: {
+    title: 'Conecta con tu servidor',
+    message:
+      'Escribe la dirección de Portico de la organización en la que trabajas o que vas a visitar.',
+  },
   permissions: {
     camera: {
       title: 'Permite el acceso a la cámara',

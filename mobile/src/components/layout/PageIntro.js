@@ -1,0 +1,25 @@
+import {useStyles} from '../../theme/index.js';
+import {Illustration} from '../display/Illustration.js';
+import {Text} from '../display/Text.js';
+import {Column} from './Column.js';
+
+export function PageIntro({illustration, title, message}) {
+  const styles = useStyles(createStyles);
+  const align = illustration ? 'center' : undefined;
+
+  return (
+    <Column gap="sm" style={styles.intro}>
+      {illustration && <Illustration name={illustration} width={192} />}
+      <Text role="heading" variant="display" align={align}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align={align}>
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const createStyles = ({spacing}) => ({
+  intro: {marginBottom: spacing.md},
+});

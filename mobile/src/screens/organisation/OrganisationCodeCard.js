@@ -1,0 +1,34 @@
+import {useAction} from '@portico/client/forms';
+import {useOrganisationCode} from '@portico/client/organisation';
+import {useServices} from '@portico/client/services';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Card, CopyField, Text} from '../../components/index.js';
+
+export function OrganisationCodeCard() {
+  const {t} = useTranslation();
+  const {files} = useServices();
+  const {code, shareText} = useOrganisationCode();
+  const sharing = useAction(() => files.shareText(shareText));
+
+  return (
+    <Card>
+      <View>
+        <Text role="heading" variant="heading">
+          {t('organisation.code.title')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('organisation.code.message')}
+        </Text>
+      </View>
+      <CopyField label={t('organisation.code.label')} value={code} isProminent />
+      <Button
+        label={t('organisation.code.share')}
+        icon="share-variant-outline"
+        variant="outlined"
+        isCompact
+        onPress={sharing.run}
+      />
+    </Card>
+  );
+}

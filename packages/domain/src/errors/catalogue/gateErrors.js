@@ -1,1 +1,4 @@
-export const GATE_ERRORS = {};
+export const GATE_ERRORS = {
+  MANUAL_CHECK_IN_REFUSED: 409,
+  PAIRING_CODE_INVALID: 422,
+};

@@ -1,0 +1,13 @@
+export {describeProblem} from './describeProblem.js';
+export {describeProgress} from './describeProgress.js';
+export {createGuardPin} from './guardPin.js';
+export {useKiosk} from './useKiosk.js';
+export {useKioskDetails} from './useKioskDetails.js';
+export {useKioskExit} from './useKioskExit.js';
+export {useKioskPairingForm} from './useKioskPairingForm.js';
+export {useKioskResult} from './useKioskResult.js';
+export {usePinChangeForm} from './usePinChangeForm.js';
+export {KEYPAD_DIGITS, usePinEntry} from './usePinEntry.js';
+export {useTemperatureForm} from './useTemperatureForm.js';
+export {useTemperaturePrompt} from './useTemperaturePrompt.js';
+export {useThermometerPairing} from './useThermometerPairing.js';

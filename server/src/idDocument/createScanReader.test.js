@@ -1,0 +1,34 @@
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {drawDocument} from '../../../test/idDocuments/drawDocument.js';
+import {createScanReader} from './createScanReader.js';
+
+function openScanReader(options) {
+  const scanReader = createScanReader(options);
+  onTestFinished(scanReader.close);
+  return scanReader;
+}
+
+describe('createScanReader', () => {
+  it('starts no worker before the first scan', () => {
+    expect(openScanReader().getWorkerCount()).toBe(0);
+  });
+
+  it('reads again after its idle worker has exited', async () => {
+    const scanReader = openScanReader({idleTimeoutMs: 1});
+    const image = await drawDocument({title: 'DRIVING LICENCE'});
+    await scanReader.readPages([image]);
+    await vi.waitUntil(() => scanReader.getWorkerCount() === 0, {timeout: 60_000});
+
+    const [page] = await scanReader.readPages([image]);
+
+    expect(page.printedLines[0].text).toContain('LICENCE');
+  });
+
+  it('throws SERVER_BUSY when maxPendingCount checks are pending', async () => {
+    const scanReader = openScanReader({maxPendingCount: 1});
+    const pendingCheck = scanReader.readPages([]);
+
+    await expect(scanReader.readPages([])).rejects.toMatchObject({code: 'SERVER_BUSY'});
+    await pendingCheck;
+  });
+});

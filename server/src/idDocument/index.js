@@ -1,0 +1,1 @@
+export {createIdVerifier} from './createIdVerifier.js';

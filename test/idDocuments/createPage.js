@@ -1,0 +1,11 @@
+/** A page as OCR returns it, with one printed line below another. */
+export function createPage({printedTexts = [], mrzReadings = []}) {
+  const printedLines = printedTexts.map((text, index) => ({
+    text,
+    left: 0,
+    right: 12 * text.length,
+    top: 30 * index,
+    bottom: 30 * index + 20,
+  }));
+  return {printedLines, mrzReadings};
+}

@@ -1,6 +1,7 @@
 import {ClientProvider} from '@portico/client/store';
 import {BrowserRouter} from 'react-router';
 import {AppRoutes} from './routing/AppRoutes.jsx';
+import {ToastRegion} from './shell/ToastRegion.jsx';
 import {ThemeProvider} from './theme/ThemeProvider.jsx';
 
 export function App({store, services}) {
@@ -10,6 +11,7 @@ export function App({store, services}) {
         <BrowserRouter>
           <AppRoutes />
         </BrowserRouter>
+        <ToastRegion />
       </ThemeProvider>
     </ClientProvider>
   );

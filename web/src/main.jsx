@@ -3,7 +3,6 @@ import '@fontsource/nunito/700.css';
 import '@fontsource/poppins/500.css';
 import '@fontsource/poppins/600.css';
 import '@mantine/core/styles.layer.css';
-import '@mantine/notifications/styles.layer.css';
 import './theme/global.css';
 import {createStore} from '@portico/client/store';
 import {StrictMode} from 'react';

@@ -1,5 +1,6 @@
 import {lazy} from 'react';
 import {Navigate} from 'react-router';
+import {loadAllTranslations} from '../services/loadTranslations.js';
 import {getPath} from './getPath.js';
 import {isRouteAllowed} from './isRouteAllowed.js';
 import {ROUTES} from './routes.js';
@@ -7,8 +8,14 @@ import {ROUTES} from './routes.js';
 const START_SCREENS = {kiosk: 'Kiosk', visitor: 'Visits'};
 const SHELL_AUDIENCES = ['employee', 'visitor'];
 
-function createLazyElement(loadComponent) {
-  const Component = lazy(async () => ({default: await loadComponent()}));
+function createLazyElement(loadComponent, needsAllTexts = true) {
+  const Component = lazy(async () => {
+    const [component] = await Promise.all([
+      loadComponent(),
+      needsAllTexts && loadAllTranslations(),
+    ]);
+    return {default: component};
+  });
   return <Component />;
 }
 
@@ -18,7 +25,9 @@ const shellElement = createLazyElement(
 const notFoundElement = createLazyElement(
   async () => (await import('../shell/NotFoundPage.jsx')).NotFoundPage,
 );
-const pageElements = new Map(ROUTES.map(route => [route, createLazyElement(route.loadPage)]));
+const pageElements = new Map(
+  ROUTES.map(route => [route, createLazyElement(route.loadPage, route.name !== 'SignIn')]),
+);
 
 const createPageRoute = route => ({path: route.path, element: pageElements.get(route)});
 

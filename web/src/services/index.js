@@ -5,6 +5,7 @@ import {loadTranslations} from './loadTranslations.js';
 import {location} from './location.js';
 import {network} from './network.js';
 import {notifier} from './notifier.js';
+import {queueStorage} from './queueStorage.js';
 import {storage} from './storage.js';
 import {toast} from './toast.js';
 
@@ -17,6 +18,7 @@ export const services = {
   location,
   network,
   notifier,
+  queueStorage,
   storage,
   // A browser has no keystore. The content security policy keeps other scripts off this origin.
   secureStorage: storage,

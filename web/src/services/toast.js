@@ -1,17 +1,25 @@
-import {notifications} from '@mantine/notifications';
-import {i18n} from '@portico/client/i18n';
+const MAX_TOAST_COUNT = 3;
 
-const SUCCESS_DURATION_MS = 4000;
-const DEFAULT_DURATION_MS = 8000;
+const listeners = new Set();
+let toasts = [];
+let lastId = 0;
 
+function setToasts(nextToasts) {
+  toasts = nextToasts;
+  listeners.forEach(listener => listener());
+}
+
+/** The toast service, and the external store that ToastRegion renders. */
 export const toast = {
   show({tone, title, message}) {
-    notifications.show({
-      title,
-      message,
-      color: tone,
-      autoClose: tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
-      closeButtonProps: {'aria-label': i18n.t('common.dismiss')},
-    });
+    lastId += 1;
+    const otherToasts = toasts.filter(entry => entry.title !== title || entry.message !== message);
+    setToasts([...otherToasts, {id: lastId, tone, title, message}].slice(-MAX_TOAST_COUNT));
+  },
+  hide: id => setToasts(toasts.filter(entry => entry.id !== id)),
+  getToasts: () => toasts,
+  subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   },
 };

@@ -3,6 +3,7 @@ import {Suspense, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Outlet, useLocation} from 'react-router';
 import {DetailSkeleton} from '../components/index.js';
+import {SyncBar} from '../pages/offline/SyncBar.jsx';
 import {ErrorBoundary} from '../routing/ErrorBoundary.jsx';
 import {useOpenScreen} from '../routing/useOpenScreen.js';
 import classes from './AppShell.module.css';
@@ -42,6 +43,7 @@ export function AppShell() {
       </header>
       <main id="content" ref={mainRef} tabIndex={-1} className={classes.main}>
         <OfflineBar />
+        <SyncBar />
         <div className={classes.content}>
           <ErrorBoundary resetKey={pathname}>
             <Suspense fallback={<DetailSkeleton />}>

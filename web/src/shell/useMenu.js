@@ -1,14 +1,14 @@
+import {usePendingApprovalCount} from '@portico/client/approvals';
 import {getMenuSections, getTabs} from '@portico/client/navigation';
 import {usePerson} from '@portico/client/session';
 import {matchPath, useLocation} from 'react-router';
 import {getPath, hasRoute} from '../routing/getPath.js';
-import {useBadgeCounts} from './useBadgeCounts.js';
 
 /** The person's tabs and menu sections, each item with its `path`, `count` and `isCurrent`. */
 export function useMenu() {
   const person = usePerson();
   const {pathname} = useLocation();
-  const badgeCounts = useBadgeCounts();
+  const badgeCounts = {Approvals: usePendingApprovalCount()};
   const tabs = getTabs(person);
   const sections = getMenuSections(person);
 

@@ -1,6 +1,5 @@
 import {MantineProvider} from '@mantine/core';
 import {useColorScheme} from '@mantine/hooks';
-import {Notifications} from '@mantine/notifications';
 import {usePreferences} from '@portico/client/preferences';
 import {useEffect} from 'react';
 import {resolveCssVariables} from './cssVariables.js';
@@ -20,7 +19,6 @@ export function ThemeProvider({children}) {
       cssVariablesResolver={resolveCssVariables}
       forceColorScheme={theme === 'system' ? systemScheme : theme}
     >
-      <Notifications position="bottom-center" limit={3} />
       {children}
     </MantineProvider>
   );

@@ -128,12 +128,3 @@
 input:not(:checked) + .switchTrack {
   background: var(--portico-control-border);
 }
-
-.toast {
-  border: 1px solid var(--portico-border);
-}
-
-.toastMessage {
-  color: var(--portico-text);
-  font-size: var(--mantine-font-size-md);
-}

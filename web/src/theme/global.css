@@ -14,12 +14,8 @@ body {
 }
 
 @media (width < 62em) {
-  /* Keeps toasts and focused controls clear of the top bar and the bottom tabs. */
+  /* Keeps focused controls clear of the top bar and the bottom tabs. */
   html {
     scroll-padding-block: 5rem;
-  }
-
-  .mantine-Notifications-root[data-position='bottom-center'] {
-    bottom: calc(5rem + env(safe-area-inset-bottom));
   }
 }

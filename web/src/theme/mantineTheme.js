@@ -82,7 +82,6 @@ export const mantineTheme = createTheme({
       classNames: {content: classes.modal, header: classes.modalHeader, title: classes.modalTitle},
     },
     MultiSelect: COMBOBOX,
-    Notification: {classNames: {root: classes.toast, description: classes.toastMessage}},
     Radio: {defaultProps: {size: 'md', iconColor: getColor('onPrimary')}},
     SegmentedControl: {
       defaultProps: {size: 'md', withItemsBorders: false},

@@ -3,6 +3,9 @@ import {buildRequestUrl} from './sendRequest.js';
 
 export const MAX_CACHED_RESPONSE_COUNT = 60;
 
+// Never evicted: without the person the app cannot open offline.
+const PERSON_URL = '/api/me';
+
 const DISABLED_CACHE = {read: async () => undefined, write: async () => {}, clear: async () => {}};
 
 /**
@@ -36,7 +39,7 @@ export function createResponseCache({responseStorage, crashReporter}) {
       responses.delete(url);
       responses.set(url, data);
       if (responses.size > MAX_CACHED_RESPONSE_COUNT) {
-        responses.delete(responses.keys().next().value);
+        responses.delete(Array.from(responses.keys()).find(key => key !== PERSON_URL));
       }
       writeJson(responseStorage, STORAGE_KEYS.responses, Array.from(responses)).catch(reportError);
     },

@@ -6,6 +6,8 @@ import {formatDateTime} from '../format/index.js';
 import {useSearch} from '../forms/index.js';
 import {auditApi} from './auditApi.js';
 
+const ACTOR_ICONS = {person: 'account-outline', api_key: 'key-outline', system: 'cog-outline'};
+
 // While its year is being typed, a date input reports dates such as 0002-03-01.
 const getCompleteDate = date => (dateField().isValidSync(date) ? date : '');
 
@@ -22,7 +24,8 @@ export function useAuditLog() {
     keepPreviousItems: true,
     mapItem: event => ({
       ...event,
-      actorText: event.actorName ?? t('audit.noActor'),
+      actorText: event.actorName ?? t(`audit.actors.${event.actorKind}`),
+      actorIcon: ACTOR_ICONS[event.actorKind],
       timeText: formatDateTime(event.at),
     }),
   });

@@ -9,11 +9,15 @@ import {changeServerUrl, selectServerUrl} from '../session/index.js';
 
 const ADDRESS_PATTERN = /^(https?:\/\/)?([a-z0-9.-]+(?::\d{1,5})?)(?:[/?#]\S*)?$/i;
 
-const serverAddressSchema = object({
-  serverUrl: formattedField('serverAddress', 'a host name or URL', address =>
-    ADDRESS_PATTERN.test(address),
-  ).required(),
-});
+const addressField = formattedField('serverAddress', 'a host name or URL', address =>
+  ADDRESS_PATTERN.test(address),
+).required();
+
+const httpsAddressField = addressField.test(
+  'httpsRequired',
+  'serverUrl must not use the http scheme',
+  address => !/^http:/i.test(address),
+);
 
 /** Takes a host name or any link into the server, as people paste from an invitation. */
 function getOrigin(address) {
@@ -24,10 +28,10 @@ function getOrigin(address) {
 /** The phone's server address setting. It is saved only if a server answers there. */
 export function useServerAddressForm() {
   const dispatch = useDispatch();
-  const {httpAdapter} = useServices();
+  const {httpAdapter, isHttpsRequired} = useServices();
   const currentServerUrl = useSelector(selectServerUrl);
   return useForm({
-    schema: serverAddressSchema,
+    schema: object({serverUrl: isHttpsRequired ? httpsAddressField : addressField}),
     initialValues: {serverUrl: currentServerUrl},
     enableReinitialize: true,
     errorFields: {SERVER_NOT_FOUND: 'serverUrl'},

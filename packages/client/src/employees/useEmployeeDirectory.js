@@ -9,6 +9,14 @@ import {employeesApi} from './employeesApi.js';
 
 const TABS = ['active', 'invited', 'deactivated'];
 
+function describeEmptyTab(tab, t) {
+  return {
+    illustration: tab === 'invited' ? 'mail' : 'people',
+    title: t(`employees.empty.${tab}.title`),
+    message: t(`employees.empty.${tab}.message`),
+  };
+}
+
 /** The Employees screen. `list` holds invitations on the 'invited' tab and employees otherwise. */
 export function useEmployeeDirectory(initialTab) {
   const {t} = useTranslation();
@@ -34,7 +42,8 @@ export function useEmployeeDirectory(initialTab) {
   return {
     subtitle: setup && t('employees.activeCount', {count, countText: formatNumber(count)}),
     /** True while the admin is alone and has invited nobody. */
-    needsFirstEmployee: setup?.hasEmployee === false && tab === 'active' && !isFiltered,
+    needsFirstEmployee: setup?.hasEmployee === false,
+    firstEmployeeState: describeEmptyTab('active', t),
     search,
     tabs: {
       options: TABS.map(value => ({value, label: t(`employees.tabs.${value}`)})),
@@ -54,10 +63,6 @@ export function useEmployeeDirectory(initialTab) {
           title: t('common.noResults'),
           message: t('common.noResultsMessage'),
         }
-      : {
-          illustration: showsInvitations ? 'mail' : 'people',
-          title: t(`employees.empty.${tab}.title`),
-          message: t(`employees.empty.${tab}.message`),
-        },
+      : describeEmptyTab(tab, t),
   };
 }

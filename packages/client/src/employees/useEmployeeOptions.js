@@ -12,5 +12,7 @@ export function useEmployeeOptions(searchTerm, {role, skip} = {}) {
     list,
     options: list.items.map(({id, name, email}) => ({value: id, label: name, description: email})),
     isLoading: list.isLoading,
+    error: list.error,
+    refetch: list.refetch,
   };
 }

@@ -19,8 +19,12 @@ i18n.use(initReactI18next).init({
   react: {useSuspense: false},
 });
 
-export async function activateLanguage(language, translations) {
+export function addTranslations(language, translations) {
   i18n.addResourceBundle(language, 'translation', translations);
+}
+
+export async function activateLanguage(language, translations) {
+  addTranslations(language, translations);
   moment.locale(language);
   await i18n.changeLanguage(language);
 }

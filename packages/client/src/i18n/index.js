@@ -1,2 +1,2 @@
-export {activateLanguage, i18n} from './i18n.js';
+export {activateLanguage, addTranslations, i18n} from './i18n.js';
 export {useErrorText} from './useErrorText.js';

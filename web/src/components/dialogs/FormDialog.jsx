@@ -55,7 +55,8 @@ export function FormDialog({
           </DialogActions>
         </Form>
       </Dialog>
-      <ConfirmDialog confirmation={discard} />
+      {/* Mounted late, or the Escape key press that opens it would also close it. */}
+      {discard.isOpen && <ConfirmDialog confirmation={discard} />}
     </>
   );
 }

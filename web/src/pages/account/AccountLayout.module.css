@@ -41,6 +41,7 @@
   margin: 1rem;
   padding: 2.5rem 1rem 1rem;
   overflow: hidden;
+  isolation: isolate;
   border-radius: 1.5rem;
   background: var(--portico-primary);
   color: white;
@@ -63,15 +64,25 @@
   max-width: 26rem;
 }
 
-/* The arch of the mark, repeated outwards. */
 .arch {
+  position: relative;
   display: flex;
   padding: 3rem 0.75rem 1rem;
   border-radius: 9rem 9rem 1rem 1rem;
   background: var(--portico-surface);
+}
+
+/* The arch of the mark, repeated outwards. */
+.arch::before {
+  content: '';
+  position: absolute;
+  inset: -2.5rem -6.5rem -100rem;
+  z-index: -1;
+  border-radius: 20rem;
+  background: rgb(0 0 0 / 16%);
   box-shadow:
-    0 2.5rem 0 5rem rgb(0 0 0 / 5%),
-    0 11rem 0 16rem rgb(0 0 0 / 5%);
+    0 0 0 3.5rem rgb(0 0 0 / 5.5%),
+    0 0 0 7rem rgb(0 0 0 / 5.5%);
 }
 
 .tagline {

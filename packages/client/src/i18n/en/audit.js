@@ -1,7 +1,7 @@
 export const audit = {
   subtitle: 'Every admin action, decision, correction and export',
   searchPlaceholder: 'Search people or actions',
-  noActor: 'System or deleted person',
+  actors: {person: 'Deleted person', api_key: 'API key', system: 'Portico'},
   clearFilters: 'Clear filters',
   columns: {
     event: 'What happened',

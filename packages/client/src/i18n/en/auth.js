@@ -1,7 +1,7 @@
 export const auth = {
   welcome: {
     title: 'Welcome to Portico',
-    tagline: 'Walk in with a look',
+    tagline: 'Your face is your pass',
     message: 'Face-checked attendance for staff, and no queue at reception for visitors.',
     start: 'Get started',
     pairKiosk: 'Set up this device as a gate kiosk',
@@ -51,6 +51,7 @@ export const auth = {
   },
   validation: {
     serverAddress: 'Enter an address like portico.example.com',
+    httpsRequired: 'Use an address that starts with https://',
     signInCode: 'Enter all six digits',
   },
 };

@@ -36,7 +36,8 @@ export const employeeImport = {
     ROLE_UNKNOWN: 'The role must be employee, approver or admin',
     EMPLOYEE_NUMBER_INVALID: 'The employee number is too long or unreadable',
     EMPLOYEE_NUMBER_TAKEN: 'Someone else has this employee number',
-    MANAGER_UNKNOWN: 'The manager isn’t an employee or in this file',
+    EMPLOYEE_INACTIVE: 'The person is marked as not active',
+    MANAGER_UNKNOWN: 'The manager wasn’t found, or reports to this person',
     TOO_MANY_FIELDS: 'The line has more cells than the header',
   },
   errors: {

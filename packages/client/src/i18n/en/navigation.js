@@ -2,6 +2,7 @@ export const navigation = {
   main: 'Main navigation',
   menu: 'Menu',
   skipToContent: 'Skip to content',
+  waiting: '{{count}} waiting',
   labelWithCount: '{{label}}, {{count}} waiting',
   unreadNotifications: 'Notifications, {{count}} unread',
   sections: {

@@ -34,4 +34,5 @@ export const privacy = {
     emptyTitle: 'No deletion requests',
     emptyMessage: 'You’ll be notified when an employee asks for one.',
   },
+  errors: {DELETION_ALREADY_REQUESTED: 'You have already asked for your data to be deleted.'},
 };

@@ -1,7 +1,7 @@
 export const audit = {
   subtitle: 'Cada acción de administración, decisión, corrección y exportación',
   searchPlaceholder: 'Buscar personas o acciones',
-  noActor: 'Sistema o persona eliminada',
+  actors: {person: 'Persona eliminada', api_key: 'Clave de API', system: 'Portico'},
   clearFilters: 'Quitar filtros',
   columns: {
     event: 'Qué ocurrió',

@@ -1,7 +1,7 @@
 export const auth = {
   welcome: {
     title: 'Te damos la bienvenida a Portico',
-    tagline: 'Entra con una mirada',
+    tagline: 'Tu rostro es tu pase',
     message:
       'Asistencia con verificación facial para el personal y sin colas en recepción para las visitas.',
     start: 'Empezar',
@@ -52,6 +52,7 @@ export const auth = {
   },
   validation: {
     serverAddress: 'Introduce una dirección como portico.ejemplo.com',
+    httpsRequired: 'Usa una dirección que empiece por https://',
     signInCode: 'Introduce los seis dígitos',
   },
 };

@@ -36,7 +36,8 @@ export const employeeImport = {
     ROLE_UNKNOWN: 'El rol debe ser employee, approver o admin',
     EMPLOYEE_NUMBER_INVALID: 'El número de empleado es demasiado largo o ilegible',
     EMPLOYEE_NUMBER_TAKEN: 'Otra persona tiene este número de empleado',
-    MANAGER_UNKNOWN: 'El responsable no es empleado ni está en este archivo',
+    EMPLOYEE_INACTIVE: 'La persona está marcada como no activa',
+    MANAGER_UNKNOWN: 'No se ha encontrado al responsable, o depende de esta persona',
     TOO_MANY_FIELDS: 'La línea tiene más celdas que la cabecera',
   },
   errors: {

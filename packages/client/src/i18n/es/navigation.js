@@ -2,6 +2,7 @@ export const navigation = {
   main: 'Navegación principal',
   menu: 'Menú',
   skipToContent: 'Saltar al contenido',
+  waiting: '{{count}} en espera',
   labelWithCount: '{{label}}, {{count}} en espera',
   unreadNotifications: 'Notificaciones, {{count}} sin leer',
   sections: {

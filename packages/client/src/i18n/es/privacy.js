@@ -34,4 +34,5 @@ export const privacy = {
     emptyTitle: 'No hay solicitudes de borrado',
     emptyMessage: 'Te avisaremos cuando un empleado lo solicite.',
   },
+  errors: {DELETION_ALREADY_REQUESTED: 'Ya has solicitado el borrado de tus datos.'},
 };

@@ -1,4 +1,0 @@
-/** The count beside each navigation entry, by screen name. */
-export function useBadgeCounts() {
-  return {};
-}

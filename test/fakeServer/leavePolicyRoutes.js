@@ -68,10 +68,9 @@ function registerHolidayRoutes(fake) {
   const {holidays} = fake.state;
   const getHoliday = ({actor, params}) => getRecord(holidays, {orgId: actor.orgId, ...params});
 
-  fake.addRoute('GET /holidays', 'employee', ({actor, query}) => ({
-    year: Number(query.year),
-    items: listHolidays(fake, actor.orgId, getYearRange(query.year)),
-  }));
+  fake.addRoute('GET /holidays', 'employee', ({actor, query}) =>
+    buildSinglePage(listHolidays(fake, actor.orgId, getYearRange(query.year))),
+  );
 
   fake.addRoute('POST /holidays', 'admin', ({actor: {orgId}, body}) => {
     const holiday = {id: fake.createId(), orgId, ...validateInput(holidaySchema, body)};

@@ -27,7 +27,7 @@ function testRangeEnd(to, {parent: {from}, createError}) {
   if (!requiredDate.isValidSync(from) || !requiredDate.isValidSync(to)) return true;
   if (to < from) {
     return createError({
-      type: 'leaveOrder',
+      type: 'dateOrder',
       message: `to must be on or after ${from}, received ${to}`,
     });
   }

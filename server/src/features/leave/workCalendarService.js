@@ -17,10 +17,12 @@ async function recordHolidayChange(context, db, change, holiday) {
   await recordAuditEvent(context, db, describeHolidayChange(change, holiday));
 }
 
+/** A year is one page, since it holds at most one holiday per date. */
 export async function listYearHolidays(context, query) {
   const {database, actor} = context;
   const year = query.year ?? getYear(await getToday(context, database));
-  return {year, items: await queries.listHolidays(database, actor.orgId, getYearRange(year))};
+  const items = await queries.listHolidays(database, actor.orgId, getYearRange(year));
+  return {items, nextCursor: null};
 }
 
 export function createHoliday(context, input) {

@@ -1,1 +1,8 @@
-export const approvalsRoutes = [];
+export const approvalsRoutes = [
+  {
+    name: 'ApprovalChains',
+    path: '/admin/approval-chains',
+    audiences: ['admin'],
+    loadPage: async () => (await import('./ApprovalChainsPage.jsx')).ApprovalChainsPage,
+  },
+];

@@ -1,1 +1,30 @@
-export const activities = {};
+export const activities = {
+  title: 'Activity',
+  subtitle: 'What you worked on, stamped with time and place',
+  add: 'Add activity',
+  emptyTitle: 'No activities yet',
+  emptyMessage: 'Note what you do on site. Each entry is stamped with the time and place.',
+  recordedOffline: 'Recorded offline',
+  stamped: 'Time',
+  received: 'Received',
+  location: 'Location',
+  photoOf: 'Photo for {{title}}',
+  form: {
+    title: 'Title',
+    titlePlaceholder: 'What did you do?',
+    note: 'Note',
+    photo: 'Photo',
+    photoHint: 'Optional. Hidden details, such as where it was taken, are removed.',
+    takePhoto: 'Take photo',
+    choosePhoto: 'Choose photo',
+    chosenPhoto: 'The photo you chose',
+    removePhoto: 'Remove photo',
+    stampNotice:
+      'The time and your location are added when you save. You need to be at one of your sites.',
+    submit: 'Save activity',
+    wasSaved: 'Activity saved',
+  },
+  errors: {
+    PHOTO_ACCESS_DENIED: 'Portico can’t open your camera or photos. Allow access in your settings.',
+  },
+};

@@ -1,0 +1,7 @@
+import {useAccountStage} from '../session/index.js';
+import {approvalsApi} from './approvalsApi.js';
+
+export function usePendingApprovalCount() {
+  const skip = useAccountStage() !== 'employee';
+  return approvalsApi.useGetApprovalCountsQuery(undefined, {skip}).currentData?.total ?? 0;
+}

@@ -1,0 +1,19 @@
+import {Image, Text} from '@mantine/core';
+import {ListRow} from '../../components/index.js';
+
+export function ActivityRow({activity, onClick}) {
+  const {title, note, stampText, offlineText, thumbnail} = activity;
+  return (
+    <ListRow
+      icon="clipboard-text-outline"
+      tone="accent"
+      title={title}
+      subtitle={stampText}
+      caption={offlineText}
+      trailing={thumbnail && <Image src={thumbnail} alt="" w={88} h={66} radius="md" />}
+      onClick={onClick}
+    >
+      {note && <Text lineClamp={2}>{note}</Text>}
+    </ListRow>
+  );
+}

@@ -1,0 +1,21 @@
+import {approvalsApi, getOutcomeNotice} from '@portico/client/approvals';
+import {Notice, QueryView} from '../../components/index.js';
+import {ApprovalProgress} from './ApprovalProgress.jsx';
+import {DecisionBar} from './DecisionBar.jsx';
+import {RequestDetails} from './RequestDetails.jsx';
+
+export function ApprovalDetail({subject, id}) {
+  const query = approvalsApi.useGetApprovalQuery({subject, id});
+  return (
+    <QueryView query={query}>
+      {detail => (
+        <>
+          {!detail.canDecide && <Notice {...getOutcomeNotice(detail.progress)} />}
+          <RequestDetails detail={detail} />
+          <ApprovalProgress progress={detail.progress} />
+          {detail.canDecide && <DecisionBar detail={detail} />}
+        </>
+      )}
+    </QueryView>
+  );
+}

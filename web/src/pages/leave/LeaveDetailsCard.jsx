@@ -1,0 +1,12 @@
+import {listLeaveDetailRows} from '@portico/client/leave';
+import {Card, DetailRow} from '../../components/index.js';
+
+export function LeaveDetailsCard({request, ...cardProps}) {
+  return (
+    <Card {...cardProps}>
+      {listLeaveDetailRows(request).map(row => (
+        <DetailRow key={row.label} {...row} />
+      ))}
+    </Card>
+  );
+}

@@ -31,10 +31,9 @@ export function registerBookingRoutes(fake) {
   const {state, clock} = fake;
 
   function getBookableOrganisation({actor, query}) {
-    const organisation = getRecord(
-      state.organisations,
-      validateInput(organisationCodeSchema, query),
-    );
+    const {code} = validateInput(organisationCodeSchema, query);
+    const [organisation] = filterRecords(state.organisations, {code});
+    if (!organisation) throw new ApiError('ORGANISATION_NOT_FOUND', `code ${code} is unknown`);
     assertBookingAvailable(fake, organisation.id, actor);
     return organisation;
   }

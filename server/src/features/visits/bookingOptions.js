@@ -1,3 +1,4 @@
+import {ApiError} from '@portico/domain/errors';
 import {assertFound} from '../../platform/database/assertFound.js';
 import {getLocalDate} from '../../platform/time.js';
 import {findOrganisationByCode} from '../organisations/queries.js';
@@ -12,7 +13,9 @@ export const HOST_SEARCH_LIMIT = {name: 'host-search', count: 40, windowSeconds:
 
 async function getBookableOrganisation({database, rateLimiter, actor}, code) {
   await rateLimiter.consume(CODE_LOOKUP_LIMIT, actor.id);
-  const organisation = assertFound(await findOrganisationByCode(database, code), 'organisation');
+  const organisation = await findOrganisationByCode(database, code);
+  if (!organisation)
+    throw new ApiError('ORGANISATION_NOT_FOUND', `no organisation has code ${code}`);
   await assertBookingAvailable(database, organisation.id, actor.id);
   return organisation;
 }

@@ -1,1 +1,82 @@
-export const visitsRoutes = [];
+export const visitsRoutes = [
+  {
+    name: 'Visits',
+    path: '/visits',
+    audiences: ['visitor'],
+    loadPage: async () => (await import('./VisitsPage.jsx')).VisitsPage,
+  },
+  {
+    name: 'BookingLink',
+    path: '/visit/:code',
+    audiences: ['onboarding', 'visitor'],
+    isFullScreen: true,
+    loadPage: async () => (await import('./BookingLinkPage.jsx')).BookingLinkPage,
+  },
+  {
+    name: 'BookVisit',
+    path: '/visits/book',
+    audiences: ['visitor'],
+    loadPage: async () => (await import('./BookVisitPage.jsx')).BookVisitPage,
+  },
+  {
+    name: 'VisitDetail',
+    path: '/visits/:id',
+    audiences: ['visitor'],
+    loadPage: async () => (await import('./VisitPage.jsx')).VisitPage,
+  },
+  {
+    name: 'VisitCard',
+    path: '/visits/:id/card',
+    audiences: ['visitor'],
+    isFullScreen: true,
+    loadPage: async () => (await import('./VisitCardPage.jsx')).VisitCardPage,
+  },
+  {
+    name: 'VisitorProfile',
+    path: '/profile',
+    audiences: ['visitor'],
+    loadPage: async () => (await import('./VisitorProfilePage.jsx')).VisitorProfilePage,
+  },
+  {
+    name: 'VisitorProfileForm',
+    path: '/profile/edit',
+    audiences: ['onboarding', 'visitor'],
+    loadPage: async () => (await import('./VisitorProfileFormPage.jsx')).VisitorProfileFormPage,
+  },
+  {
+    name: 'GovId',
+    path: '/profile/id',
+    audiences: ['visitor'],
+    loadPage: async () => (await import('./GovIdPage.jsx')).GovIdPage,
+  },
+  {
+    name: 'HostedVisits',
+    path: '/visitors',
+    audiences: ['employee'],
+    loadPage: async () => (await import('./HostedVisitsPage.jsx')).HostedVisitsPage,
+  },
+  {
+    name: 'HostedVisitDetail',
+    path: '/visitors/:id',
+    audiences: ['employee'],
+    loadPage: async () => (await import('./HostedVisitPage.jsx')).HostedVisitPage,
+  },
+  {
+    name: 'AdminVisits',
+    path: '/admin/visits',
+    audiences: ['admin'],
+    loadPage: async () => (await import('./AdminVisitsPage.jsx')).AdminVisitsPage,
+  },
+  {
+    name: 'AdminVisitDetail',
+    path: '/admin/visits/:id',
+    audiences: ['admin'],
+    loadPage: async () => (await import('./HostedVisitPage.jsx')).HostedVisitPage,
+  },
+  {
+    name: 'IdReview',
+    path: '/admin/security/idReviews/:id',
+    audiences: ['admin'],
+    loadPage: async () => (await import('./IdReviewPage.jsx')).IdReviewPage,
+  },
+];

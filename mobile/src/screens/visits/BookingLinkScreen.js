@@ -1,0 +1,14 @@
+import {useBookingLink} from '@portico/client/visits';
+import {useTranslation} from 'react-i18next';
+import {DetailSkeleton, Screen, StackHeader} from '../../components/index.js';
+
+export function BookingLinkScreen({navigation, route}) {
+  const {t} = useTranslation();
+  useBookingLink(route.params.code, navigation.replace);
+
+  return (
+    <Screen header={<StackHeader title={t('visits.book')} />}>
+      <DetailSkeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import {useHostedVisit} from '@portico/client/visits';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ConfirmationSheet,
+  DetailSkeleton,
+  QueryView,
+  Screen,
+  StackHeader,
+  StatusChip,
+} from '../../components/index.js';
+import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
+import {HostedVisitActions} from './HostedVisitActions.js';
+import {VisitRequestDetails} from './VisitRequestDetails.js';
+
+export function HostedVisitDetailScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const {query, canDecide, ...hostedVisit} = useHostedVisit(id);
+  const {visit, actions} = hostedVisit;
+  const decideButton = (
+    <Button
+      label={t('visits.actions.decide')}
+      onPress={() => navigation.navigate('ApprovalDetail', {subject: 'visit', id})}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={t('visits.visit')} trailing={visit && <StatusChip {...visit.chip} />} />
+      }
+      footer={canDecide && decideButton}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {() => (
+          <>
+            <VisitRequestDetails visit={visit} />
+            <HostedVisitActions {...hostedVisit} />
+            <ApprovalProgress progress={visit.progress} />
+          </>
+        )}
+      </QueryView>
+      {actions.map(({name, confirmation}) => (
+        <ConfirmationSheet key={name} confirmation={confirmation} />
+      ))}
+    </Screen>
+  );
+}

@@ -28,12 +28,13 @@ async function sendInterruptedMark() {
   createFrames().forEach(frame => form.append('frames', new File([frame], 'frame.jpg')));
   const encodedForm = new Response(form);
   const bytes = Buffer.from(await encodedForm.arrayBuffer());
+  const connection = new AbortController();
 
   async function* streamUntilDisconnect() {
     yield bytes.subarray(0, -100);
     // A round trip on another connection lets the server receive the bytes above first.
     await employee.api.get('/me');
-    throw new Error('connection lost');
+    connection.abort();
   }
 
   return fetch(`${server.url}/api/attendance/mark`, {
@@ -44,6 +45,7 @@ async function sendInterruptedMark() {
     },
     body: streamUntilDisconnect(),
     duplex: 'half',
+    signal: connection.signal,
   });
 }
 

@@ -1,5 +1,5 @@
 import {isAdmin} from '@portico/domain/accounts';
-import {findCurrentRecord, summariseDays} from '@portico/domain/attendance';
+import {findCurrentRecord, RECENT_DAY_COUNT, summariseDays} from '@portico/domain/attendance';
 import {getMonthRange} from '@portico/domain/leave';
 import {assertFound} from '../../platform/database/assertFound.js';
 import {addDays, formatZonedTimestamp, getLocalDate} from '../../platform/time.js';
@@ -21,10 +21,12 @@ export async function getToday(context) {
   const employee = await getVisibleEmployee(context);
   const now = context.clock.now();
   const today = getLocalDate(now, employee.timeZone);
-  const days = await loadCalendar(context, employee, {from: addDays(today, -1), to: today});
-  const records = days.flatMap(day => day.record ?? []);
+  const range = {from: addDays(today, 1 - RECENT_DAY_COUNT), to: today};
+  const recentDays = await loadCalendar(context, employee, range);
+  const records = recentDays.flatMap(day => day.record ?? []);
   return {
-    ...days.at(-1),
+    ...recentDays.at(-1),
+    recentDays,
     record: findCurrentRecord({records, today}),
     serverTime: formatZonedTimestamp(now, employee.timeZone),
   };

@@ -8,9 +8,9 @@ import {describeAttendee, loadCalendars} from './calendars.js';
 import {selectSheetPage, selectTeamPage} from './queries/employees.js';
 import {selectTotals} from './queries/totals.js';
 
-/** Refuses a site filter that names no site of the caller's organisation. */
-export async function assertOwnSite({database, actor}, siteId) {
-  if (siteId) assertFound(await findSite(database, actor.orgId, siteId), 'site');
+/** The site that an optional siteId names, or null. Throws for another organisation's. */
+export async function getSiteFilter({database, actor}, siteId) {
+  return siteId ? assertFound(await findSite(database, actor.orgId, siteId), 'site') : null;
 }
 
 /** Replaces each employee of a page with `{person, ...describeDays(days)}`. */
@@ -25,8 +25,8 @@ async function describeRows(context, {items: employees, nextCursor}, range, desc
 
 async function listSheetEmployees(context, range, query) {
   const {database, actor, clock} = context;
-  await assertOwnSite(context, query.siteId);
-  const {timeZone} = await findOrganisation(database, actor.orgId);
+  const site = await getSiteFilter(context, query.siteId);
+  const {timeZone} = site ?? (await findOrganisation(database, actor.orgId));
   return selectSheetPage(database, actor.orgId, {
     ...query,
     ...range,
@@ -62,7 +62,8 @@ export async function listMonthSheet(context, month, query) {
   });
 }
 
-export async function getTotals(context, query) {
-  await assertOwnSite(context, query.siteId);
-  return selectTotals(context.database, context.actor.orgId, {...query, now: context.clock.now()});
+export async function getTotals(context, {from, to, siteId}) {
+  const {database, actor, clock} = context;
+  const site = await getSiteFilter(context, siteId);
+  return selectTotals(database, actor.orgId, {from, to, siteId: site?.id, now: clock.now()});
 }

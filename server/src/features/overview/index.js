@@ -1,1 +1,3 @@
-export const overviewFeature = {};
+import {routes} from './routes.js';
+
+export const overviewFeature = {routes};

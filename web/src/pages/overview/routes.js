@@ -1,1 +1,8 @@
-export const overviewRoutes = [];
+export const overviewRoutes = [
+  {
+    name: 'Overview',
+    path: '/admin',
+    audiences: ['admin'],
+    loadPage: async () => (await import('./OverviewPage.jsx')).OverviewPage,
+  },
+];

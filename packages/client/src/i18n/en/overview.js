@@ -1,1 +1,60 @@
-export const overview = {};
+export const overview = {
+  updatesLive: 'updates live',
+  invite: 'Invite employees',
+  checkedIn: 'Checked in',
+  ofEmployees_one: 'of 1 employee',
+  ofEmployees_other: 'of {{value}} employees',
+  onLeave: 'On leave',
+  notIn: '{{value}} not in yet',
+  dayOff: 'Not a working day',
+  visitors: 'Visitors on site',
+  expected_zero: 'No more expected today',
+  expected_one: '1 more expected today',
+  expected_other: '{{value}} more expected today',
+  attention: 'Needs attention',
+  allClear: 'All clear',
+  allClearMessage: 'Nothing needs your attention right now.',
+  andMore: '{{items}} and more',
+  trend: 'Attendance, last {{count}} working days',
+  present: 'Present',
+  gateActivity: 'Gate activity',
+  purposes: {attendance: 'Attendance', gate: 'Gate', enrol: 'Enrolment'},
+  kinds: {
+    spoof: {count_one: '1 spoof attempt', count_other: '{{count}} spoof attempts'},
+    lock: {
+      count_one: '1 locked face',
+      count_other: '{{count}} locked faces',
+      hint: 'No check-in until you unlock',
+    },
+    offline_kiosk: {
+      count_one: '1 kiosk offline',
+      count_other: '{{count}} kiosks offline',
+      hint: 'An offline kiosk lets nobody in',
+    },
+    duplicate: {
+      count_one: '1 duplicate face',
+      count_other: '{{count}} duplicate faces',
+      hint: 'Allow or refuse the enrolment',
+    },
+    id_review: {
+      count_one: '1 ID to review',
+      count_other: '{{count}} IDs to review',
+      hint: 'Visits wait for your decision',
+    },
+    reset_request: {
+      count_one: '1 face reset request',
+      count_other: '{{count}} face reset requests',
+      hint: 'Needed to enrol again',
+    },
+    webcam: {
+      count_one: '1 webcam to allow',
+      count_other: '{{count}} webcams to allow',
+      hint: 'For check-in from another computer',
+    },
+    deletion_request: {
+      count_one: '1 deletion request',
+      count_other: '{{count}} deletion requests',
+      hint: 'Export what payroll needs first',
+    },
+  },
+};

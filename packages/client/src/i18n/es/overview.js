@@ -1,1 +1,63 @@
-export const overview = {};
+export const overview = {
+  updatesLive: 'en tiempo real',
+  invite: 'Invitar empleados',
+  checkedIn: 'Han fichado',
+  ofEmployees_one: 'de 1 empleado',
+  ofEmployees_other: 'de {{value}} empleados',
+  onLeave: 'De permiso',
+  notIn: '{{value}} aún sin fichar',
+  dayOff: 'Día no laborable',
+  visitors: 'Visitantes en la sede',
+  expected_zero: 'Hoy no se espera a nadie más',
+  expected_one: 'Hoy se espera 1 más',
+  expected_other: 'Hoy se esperan {{value}} más',
+  attention: 'Requiere atención',
+  allClear: 'Todo en orden',
+  allClearMessage: 'Ahora mismo nada requiere tu atención.',
+  andMore: '{{items}} y más',
+  trend: 'Asistencia, últimos {{count}} días laborables',
+  present: 'Presentes',
+  gateActivity: 'Actividad en los accesos',
+  purposes: {attendance: 'Asistencia', gate: 'Acceso', enrol: 'Registro facial'},
+  kinds: {
+    spoof: {
+      count_one: '1 intento de suplantación',
+      count_other: '{{count}} intentos de suplantación',
+    },
+    lock: {
+      count_one: '1 rostro bloqueado',
+      count_other: '{{count}} rostros bloqueados',
+      hint: 'Sin fichajes hasta que desbloquees',
+    },
+    offline_kiosk: {
+      count_one: '1 quiosco sin conexión',
+      count_other: '{{count}} quioscos sin conexión',
+      hint: 'Sin conexión no entra nadie',
+    },
+    duplicate: {
+      count_one: '1 rostro duplicado',
+      count_other: '{{count}} rostros duplicados',
+      hint: 'Autoriza o rechaza el registro',
+    },
+    id_review: {
+      count_one: '1 documento por revisar',
+      count_other: '{{count}} documentos por revisar',
+      hint: 'Hay visitas que esperan tu decisión',
+    },
+    reset_request: {
+      count_one: '1 rostro por restablecer',
+      count_other: '{{count}} rostros por restablecer',
+      hint: 'Necesario para registrarse de nuevo',
+    },
+    webcam: {
+      count_one: '1 cámara web por autorizar',
+      count_other: '{{count}} cámaras web por autorizar',
+      hint: 'Para fichar desde otro ordenador',
+    },
+    deletion_request: {
+      count_one: '1 solicitud de borrado',
+      count_other: '{{count}} solicitudes de borrado',
+      hint: 'Exporta antes lo que necesite nóminas',
+    },
+  },
+};

@@ -2,13 +2,8 @@ import {buildContainsPattern} from '../../../platform/database/likePattern.js';
 import {buildPage, decodeCursor} from '../../../platform/database/pagination.js';
 
 /** Employees have no assigned site: the site of their latest record stands for it. */
-export const JOIN_USUAL_SITE = `
-  LEFT JOIN LATERAL (
-    SELECT site_id AS id FROM attendance_records
-    WHERE person_id = people.id
-    ORDER BY date DESC
-    LIMIT 1
-  ) usual_site ON true`;
+export const SELECT_USUAL_SITE_ID = `
+  SELECT site_id AS id FROM attendance_records WHERE person_id = people.id ORDER BY date DESC LIMIT 1`;
 
 const SELECT_EMPLOYEES = `
   SELECT people.id, people.org_id, people.name, people.sort_name, people.employee_number,
@@ -17,7 +12,7 @@ const SELECT_EMPLOYEES = `
          coalesce(sites.time_zone, organisations.time_zone) AS time_zone
   FROM people
   JOIN organisations ON organisations.id = people.org_id
-  ${JOIN_USUAL_SITE}
+  LEFT JOIN LATERAL (${SELECT_USUAL_SITE_ID}) usual_site ON true
   LEFT JOIN sites ON sites.id = usual_site.id`;
 
 export function findAttendee(db, orgId, personId) {

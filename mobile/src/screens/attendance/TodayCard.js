@@ -1,0 +1,36 @@
+import {useErrorText} from '@portico/client/i18n';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card, Divider, Notice, Skeleton} from '../../components/index.js';
+import {CardHeading} from './CardHeading.js';
+import {PunchButton} from './PunchButton.js';
+import {ShiftFigures} from './ShiftFigures.js';
+
+/** The button works before today's status has loaded, and when it fails to. */
+export function TodayCard({query, today}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const getErrorText = useErrorText();
+  const hasFailed = !today && query.isError && !query.isFetching;
+
+  return (
+    <Card>
+      <CardHeading title={t('common.today')} subtitle={today?.subtitle} chip={today?.chip} />
+      <PunchButton
+        tone={today?.buttonTone ?? 'primary'}
+        onPress={() => navigation.navigate('MarkAttendance')}
+      />
+      <Divider />
+      {today && <ShiftFigures figures={today.figures} />}
+      {!today && !hasFailed && <Skeleton height={42} />}
+      {hasFailed && (
+        <Notice
+          tone="warning"
+          title={t('attendance.home.loadFailed')}
+          message={getErrorText(query.error)}
+          action={{label: t('common.retry'), onPress: query.refetch}}
+        />
+      )}
+    </Card>
+  );
+}

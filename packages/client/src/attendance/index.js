@@ -1,0 +1,16 @@
+export {describeAttendanceDay} from './describeAttendanceDay.js';
+export {listCalendarMarks} from './describeMonth.js';
+export {describePunch} from './describePunch.js';
+export {formatShift, formatShiftRange, listShiftFigures} from './formatShift.js';
+export {getFaceNotice} from './getFaceNotice.js';
+export {getGreeting} from './getGreeting.js';
+export {useAttendanceDay} from './useAttendanceDay.js';
+export {useAttendanceMonth} from './useAttendanceMonth.js';
+export {useAttendanceSheet} from './useAttendanceSheet.js';
+export {useCorrectionForm} from './useCorrectionForm.js';
+export {useHomeStats} from './useHomeStats.js';
+export {useMarkAttendance} from './useMarkAttendance.js';
+export {useSetupPrompt} from './useSetupPrompt.js';
+export {useShiftHints} from './useShiftHints.js';
+export {useTeamDay} from './useTeamDay.js';
+export {useToday} from './useToday.js';

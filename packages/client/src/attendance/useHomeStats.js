@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {useTodayActivityCount} from '../activities/index.js';
+import {usePendingApprovalCount} from '../approvals/index.js';
+
+export function useHomeStats() {
+  const {t} = useTranslation();
+  const approvalCount = usePendingApprovalCount();
+  const activityCount = useTodayActivityCount();
+  return [
+    {
+      screen: 'Approvals',
+      icon: 'check-decagram-outline',
+      tone: 'warning',
+      label: t('attendance.home.toApprove'),
+      value: approvalCount,
+    },
+    {
+      screen: 'Activities',
+      icon: 'clipboard-text-outline',
+      tone: 'accent',
+      label: t('attendance.home.activities'),
+      value: activityCount,
+    },
+  ];
+}

@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import {useSetupSteps} from '../organisation/index.js';
+import {usePerson} from '../session/index.js';
+
+/** For an admin: a link to the setup steps while the organisation lacks a site or an employee. */
+export function useSetupPrompt() {
+  const {t} = useTranslation();
+  const {organisation} = usePerson();
+  const {query, progressText, doneFraction} = useSetupSteps();
+  if (!query.data || (query.data.hasSite && query.data.hasEmployee)) return null;
+  return {
+    title: t('attendance.home.setup.title', {name: organisation.name}),
+    progressText,
+    doneFraction,
+  };
+}

@@ -46,4 +46,5 @@ testContract('a held enrolment', async server => {
   const {duplicate} = await createDuplicateEnrolment(server, organisation);
   await submitEnrolment(duplicate);
   await duplicate.api.get('/me/face');
+  await organisation.admin.api.get('/security/summary');
 });

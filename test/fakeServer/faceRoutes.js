@@ -128,8 +128,9 @@ export function registerFaceRoutes(fake) {
       lockCount: filterRecords(fake.state.faceLocks, {orgId}).length,
       duplicateCount: filterRecords(profiles, {enrolmentStatus: 'held'}).length,
       resetRequestCount: filterRecords(profiles, {isResetRequested: true}).length,
-      // Only the web client asks for a webcam.
+      // The fake server has no webcam requests and no ID reviews.
       webcamCount: 0,
+      idReviewCount: 0,
     };
   });
 }

@@ -1,1 +1,3 @@
-export const securityFeature = {};
+import {routes} from './routes.js';
+
+export const securityFeature = {routes};

@@ -1,0 +1,2 @@
+export * from './frameFormat.js';
+export {useFaceCapture} from './useFaceCapture.js';

@@ -1,0 +1,86 @@
+import {
+  EVIDENCE_RETENTION_DAYS,
+  FLAGGED_OUTCOMES,
+  MIN_LIVENESS_SCORE,
+  MIN_MATCH_SCORE,
+} from '@portico/domain/face';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePagedList} from '../api/index.js';
+import {formatRelativeDateTime, joinDetails} from '../format/index.js';
+import {securityApi} from './securityApi.js';
+import {describeEmptyTab} from './securityTabs.js';
+
+const OUTCOME_STYLES = {
+  spoof: {tone: 'danger', icon: 'shield-alert-outline'},
+  mismatch: {tone: 'warning', icon: 'account-question-outline'},
+};
+
+function summariseAttempt(t, {id, personName, purpose, outcome, at}) {
+  return {
+    id,
+    name: personName,
+    subtitle: joinDetails(t(`security.purposes.${purpose}`), formatRelativeDateTime(at)),
+    chip: {label: t(`security.outcomes.${outcome}`), ...OUTCOME_STYLES[outcome]},
+  };
+}
+
+function describeScore(t, name, score, minScore) {
+  if (score === null) return null;
+  return {
+    label: t(`security.scores.${name}`),
+    // Rounded down, so that a failing score never reads as the minimum.
+    text: t('security.scores.value', {score: Math.floor(score * 100), min: minScore * 100}),
+    fraction: score,
+    tone: score >= minScore ? 'success' : 'danger',
+  };
+}
+
+function describeAttempt(t, attempt) {
+  const {frame, portrait, outcome, spoofReason, livenessScore, matchScore} = attempt;
+  return {
+    ...summariseAttempt(t, attempt),
+    reason: t(
+      `security.reasons.${outcome === 'spoof' ? (spoofReason ?? 'presentation_attack') : outcome}`,
+    ),
+    photos: [
+      {
+        uri: frame,
+        label: t('security.frame'),
+        placeholder: t('security.frameDeleted', {days: EVIDENCE_RETENTION_DAYS}),
+      },
+      {uri: portrait, label: t('security.portrait'), placeholder: t('security.noPortrait')},
+    ],
+    scores: [
+      describeScore(t, 'liveness', livenessScore, MIN_LIVENESS_SCORE),
+      describeScore(t, 'match', matchScore, MIN_MATCH_SCORE),
+    ].filter(Boolean),
+  };
+}
+
+export function useFaceAttempts() {
+  const {t} = useTranslation();
+  const [outcome, setOutcome] = useState('all');
+  const params = outcome === 'all' ? {} : {outcome};
+  const outcomeOptions = FLAGGED_OUTCOMES.map(value => ({
+    value,
+    label: t(`security.outcomes.${value}`),
+  }));
+  return {
+    list: usePagedList(securityApi.endpoints.listFaceAttempts, params, {
+      mapItem: attempt => summariseAttempt(t, attempt),
+    }),
+    filter: {
+      options: [{value: 'all', label: t('common.all')}, ...outcomeOptions],
+      value: outcome,
+      onChange: setOutcome,
+    },
+    emptyState: describeEmptyTab(t, 'attempts'),
+  };
+}
+
+export function useFaceAttempt(attemptId) {
+  const {t} = useTranslation();
+  const query = securityApi.useGetFaceAttemptQuery(attemptId);
+  return {query, attempt: query.data && describeAttempt(t, query.data)};
+}

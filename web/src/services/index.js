@@ -7,6 +7,7 @@ import {network} from './network.js';
 import {notifier} from './notifier.js';
 import {queueStorage} from './queueStorage.js';
 import {storage} from './storage.js';
+import {thermometer} from './thermometer.js';
 import {toast} from './toast.js';
 
 export const services = {
@@ -22,6 +23,7 @@ export const services = {
   storage,
   // A browser has no keystore. The content security policy keeps other scripts off this origin.
   secureStorage: storage,
+  thermometer,
   toast,
   // The web client sends no crash report anywhere: errors go to the browser's console.
   crashReporter: {setUserId() {}, recordError: error => window.reportError(error)},

@@ -10,7 +10,8 @@
 
 .tab {
   display: flex;
-  flex: 1 1 0;
+  flex: 1 1 auto;
+  min-width: 3rem;
   flex-direction: column;
   align-items: center;
   justify-content: center;

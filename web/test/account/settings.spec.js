@@ -33,7 +33,7 @@ test('keeps the chosen theme after a reload', async ({page}) => {
 });
 
 test('mutes a notification category', async ({page}) => {
-  await page.getByText('Decisions', {exact: true}).click();
+  await page.getByRole('switch', {name: /^Decisions/}).click();
 
   await expect
     .poll(async () => (await reloadPerson(employee)).mutedCategories)

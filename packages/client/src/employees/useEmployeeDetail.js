@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatDate} from '../format/index.js';
 import {useConfirmation} from '../forms/index.js';
+import {useFaceReset} from '../security/index.js';
 import {describeEmployee} from './describeEmployee.js';
 import {employeesApi} from './employeesApi.js';
 
@@ -19,6 +20,7 @@ export function useEmployeeDetail(employeeId) {
   const query = employeesApi.useGetEmployeeQuery(employeeId);
   const [deactivate] = employeesApi.useDeactivateEmployeeMutation();
   const [reactivate] = employeesApi.useReactivateEmployeeMutation();
+  const faceReset = useFaceReset();
   const employee = query.data;
   const change = employee?.active ? 'deactivate' : 'reactivate';
   const names = {name: employee?.name};
@@ -42,6 +44,23 @@ export function useEmployeeDetail(employeeId) {
     query,
     employee: employee && describeEmployee(employee),
     details: employee ? listDetails(employee, t) : [],
+    attendanceRow: {
+      icon: 'clock-check-outline',
+      tone: 'success',
+      title: t('navigation.screens.Attendance'),
+      subtitle: t('employees.attendanceHint'),
+    },
+    /** Null while there is no face to reset. Opens `faceReset` with the employee. */
+    faceResetRow:
+      employee?.active && employee.faceStatus !== 'none'
+        ? {
+            icon: 'face-recognition',
+            tone: 'warning',
+            title: t('security.decisions.reset.label'),
+            subtitle: t('employees.faceResetHint'),
+          }
+        : null,
+    faceReset,
     access: {
       label: t(`employees.${change}.action`),
       summary: t(`employees.${change}.summary`),

@@ -5,6 +5,8 @@ export const employees = {
   invite: 'Invite employee',
   edit: 'Edit employee',
   details: 'Details',
+  attendanceHint: 'Hours, punches and corrections',
+  faceResetHint: 'Let them enrol their face again',
   access: 'Access',
   deactivated: 'Deactivated',
   searchPlaceholder: 'Search name, email or number',

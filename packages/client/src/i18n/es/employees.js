@@ -5,6 +5,8 @@ export const employees = {
   invite: 'Invitar empleado',
   edit: 'Editar empleado',
   details: 'Datos',
+  attendanceHint: 'Horas, fichajes y correcciones',
+  faceResetHint: 'Permite que registre su rostro de nuevo',
   access: 'Acceso',
   deactivated: 'Desactivado',
   searchPlaceholder: 'Buscar nombre, correo o número',

@@ -1,3 +1,4 @@
+import {Box} from '@mantine/core';
 import {useNotificationInbox} from '@portico/client/notifications';
 import {useTranslation} from 'react-i18next';
 import {
@@ -27,7 +28,19 @@ export function NotificationsPage() {
         title={title}
         subtitle={body}
         caption={timeText}
-        chip={isUnread && {label: t('notifications.unread'), tone: 'primary'}}
+        trailing={
+          isUnread && (
+            <Box
+              role="img"
+              aria-label={t('notifications.unread')}
+              w={10}
+              h={10}
+              m={5}
+              bdrs="50%"
+              bg="primary"
+            />
+          )
+        }
         onClick={isUnread || screen ? () => openNotification(notification) : undefined}
       />
     );

@@ -21,20 +21,22 @@ export function SettingsPage() {
   const {language, theme} = useAppearanceSettings();
   // The next person to sign in starts at Home, not at this page.
   const signOut = useSignOutConfirmation({onSignedOut: () => navigate('/')});
+  const aside = (
+    <>
+      <PrivacyCard hasFaceSettings />
+      <ActionButton
+        variant="default"
+        icon="logout"
+        label={t('settings.signOut')}
+        onClick={() => signOut.open()}
+      />
+    </>
+  );
+
   return (
-    <Page
-      title={t('navigation.screens.Settings')}
-      actions={
-        <ActionButton
-          variant="default"
-          icon="logout"
-          label={t('settings.signOut')}
-          onClick={() => signOut.open()}
-        />
-      }
-    >
+    <Page title={t('navigation.screens.Settings')}>
       <ProfileCard {...summary} />
-      <SplitLayout aside={<PrivacyCard hasFaceSettings />}>
+      <SplitLayout aside={aside}>
         <Card title={t('settings.appearance')}>
           <ChoiceField {...language} />
           <ChoiceField {...theme} />

@@ -6,9 +6,11 @@ import {
   Card,
   ConfirmDialog,
   DetailRow,
+  ListRow,
   Page,
   ProfileCard,
   QueryView,
+  RowList,
   SplitLayout,
 } from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
@@ -16,18 +18,27 @@ import {EditEmployeeButton} from './EditEmployeeButton.jsx';
 
 export function EmployeePage() {
   const {t} = useTranslation();
-  const {query, employee, details, access} = useEmployeeDetail(useParams().id);
+  const {query, employee, details, access, attendanceRow, faceResetRow, faceReset} =
+    useEmployeeDetail(useParams().id);
 
-  const accessCard = (
-    <Card title={t('employees.access')} description={access.summary}>
-      <ActionButton
-        variant="light"
-        color={access.tone}
-        icon={access.icon}
-        label={access.label}
-        onClick={access.request}
-      />
-    </Card>
+  const aside = (
+    <>
+      <Card py="sm">
+        <RowList>
+          <ListRow {...attendanceRow} to={getPath('Attendance', {personId: employee?.id})} />
+          {faceResetRow && <ListRow {...faceResetRow} onClick={() => faceReset.open(employee)} />}
+        </RowList>
+      </Card>
+      <Card title={t('employees.access')} description={access.summary}>
+        <ActionButton
+          variant="light"
+          color={access.tone}
+          icon={access.icon}
+          label={access.label}
+          onClick={access.request}
+        />
+      </Card>
+    </>
   );
 
   return (
@@ -38,7 +49,7 @@ export function EmployeePage() {
     >
       <QueryView query={query}>
         {() => (
-          <SplitLayout aside={accessCard}>
+          <SplitLayout aside={aside}>
             <ProfileCard
               name={employee.name}
               subtitle={employee.email}
@@ -53,6 +64,7 @@ export function EmployeePage() {
         )}
       </QueryView>
       <ConfirmDialog confirmation={access.confirmation} />
+      <ConfirmDialog confirmation={faceReset} />
     </Page>
   );
 }

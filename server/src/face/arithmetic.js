@@ -8,7 +8,10 @@ export function computeVariance(values) {
 }
 
 export function clamp(value, min, max) {
-  return Math.min(Math.max(value, min), max);
+  if (value < min) {
+    return min;
+  }
+  return value > max ? max : value;
 }
 
 export function interpolate(from, to, fraction) {

@@ -17,7 +17,7 @@ export function computeCosine(embeddingA, embeddingB) {
   let dotProduct = 0;
   let squaredNormA = 0;
   let squaredNormB = 0;
-  for (let index = 0; index < EMBEDDING_LENGTH; index++) {
+  for (let index = 0; index < embeddingA.length; index++) {
     const a = embeddingA[index];
     const b = embeddingB[index];
     dotProduct += a * b;

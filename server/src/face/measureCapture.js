@@ -5,7 +5,7 @@ import {measureSharedMotion} from './cues/measureSharedMotion.js';
 import {alignFace} from './image/alignFace.js';
 import {measureFrameExposure, measureQuality} from './image/measureQuality.js';
 import {normaliseHandedness} from './image/normaliseHandedness.js';
-import {computeEmbedding} from './models/computeEmbedding.js';
+import {computeCaptureEmbeddings} from './models/computeEmbedding.js';
 import {computeNetworkLogit} from './models/computeNetworkLogit.js';
 import {detectFaces} from './models/detectFaces.js';
 import {locateKeypoints} from './models/locateKeypoints.js';
@@ -20,13 +20,16 @@ async function createView(models, image) {
   return {image, box, secondBox, keypoints: box && (await locateKeypoints(models, image, box))};
 }
 
-async function measureFace(models, view) {
-  const alignedFace = alignFace(view.image, view.keypoints);
-  return {
-    quality: measureQuality(view, alignedFace),
-    embedding: await computeEmbedding(models, alignedFace),
-    networkLogit: await computeNetworkLogit(models, view.image, view.box),
-  };
+async function measureFaces(models, views) {
+  const alignedFaces = views.map(view => alignFace(view.image, view.keypoints));
+  const embeddings = await computeCaptureEmbeddings(models, alignedFaces);
+  return Promise.all(
+    views.map(async (view, index) => ({
+      quality: measureQuality(view, alignedFaces[index]),
+      embedding: embeddings[index],
+      networkLogit: await computeNetworkLogit(models, view.image, view.box),
+    })),
+  );
 }
 
 /**
@@ -44,7 +47,7 @@ export async function measureCapture(models, images) {
   }
   return {
     fingerprints,
-    faces: await Promise.all(views.map(view => measureFace(models, view))),
+    faces: await measureFaces(models, views),
     cues: {
       moire: measureMoire(views),
       sharedMotion: measureSharedMotion(views),

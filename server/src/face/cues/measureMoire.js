@@ -8,7 +8,7 @@ import {computePowerSpectrum} from './computePowerSpectrum.js';
 const PATCH_SIDE = 256;
 const BLUR_RADIUS = 3;
 const NOISE_VARIANCE = 2;
-const MASK_FEATHER = 0.2;
+const MASK_EDGE_SLOPE = 5;
 
 // Frequencies are in cycles per patch.
 const MIN_FREQUENCY = 30;
@@ -27,12 +27,15 @@ function extractSkinTexture({image, box}) {
   }
   const localVariance = applyBoxBlur(squaredDetail, PATCH_SIDE, BLUR_RADIUS);
 
+  // The mask is the ellipse inscribed in the box.
+  const scaleX = 2 / box.width;
+  const scaleY = 2 / box.height;
   const texture = new Float32Array(luma.length);
   for (let row = 0; row < PATCH_SIDE; row++) {
+    const y = (row - half) * scaleY;
     for (let column = 0; column < PATCH_SIDE; column++) {
-      const x = (2 * (column - half)) / box.width;
-      const y = (2 * (row - half)) / box.height;
-      const mask = clamp((1 - Math.sqrt(x * x + y * y)) / MASK_FEATHER, 0, 1);
+      const x = (column - half) * scaleX;
+      const mask = clamp((1 - Math.sqrt(x * x + y * y)) * MASK_EDGE_SLOPE, 0, 1);
       const index = row * PATCH_SIDE + column;
       // The division favours smooth skin, where a faint pattern shows, over eyes and hair.
       texture[index] =

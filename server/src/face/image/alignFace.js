@@ -1,5 +1,5 @@
 import {fitSimilarityTransform} from './fitSimilarityTransform.js';
-import {warpImage} from './warpImage.js';
+import {computeLuma, warpImage} from './warpImage.js';
 
 export const ALIGNED_FACE_SIDE = 112;
 
@@ -14,5 +14,6 @@ const REFERENCE_KEYPOINTS = [
 
 export function alignFace(image, keypoints) {
   const transform = fitSimilarityTransform(REFERENCE_KEYPOINTS, keypoints);
-  return warpImage(image, transform, ALIGNED_FACE_SIDE);
+  const planes = warpImage(image, transform, ALIGNED_FACE_SIDE);
+  return {bgr: planes.bgr, luma: computeLuma(planes)};
 }

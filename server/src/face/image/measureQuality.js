@@ -2,17 +2,16 @@ import {computeVariance} from '../arithmetic.js';
 import {ALIGNED_FACE_SIDE} from './alignFace.js';
 import {computeCentre} from './boxes.js';
 import {computeCentroid} from './fitSimilarityTransform.js';
+import {INNER_FACE_INDEXES} from './innerFace.js';
 import {sampleLuma} from './sampleLuma.js';
-import {computeLuma} from './warpImage.js';
 
-// Eyebrows to mouth in the aligned face: no hair and no background.
-const INNER_FACE = {left: 24, top: 36, side: 64};
+const EXPOSURE_SAMPLE_SIDE = 64;
 
 // The back of a head can be detected with less.
 const MIN_SECOND_FACE_CONFIDENCE = 0.9;
 
 function measureExposure(lumaValues) {
-  const sortedValues = Uint8ClampedArray.from(lumaValues).sort();
+  const sortedValues = new Uint8ClampedArray(lumaValues).sort();
   const readQuantile = fraction => sortedValues[Math.floor(fraction * sortedValues.length)];
   return {highlightLuma: readQuantile(0.95), medianLuma: readQuantile(0.5)};
 }
@@ -21,25 +20,18 @@ function measureExposure(lumaValues) {
 export function measureFrameExposure(image) {
   const centre = {x: image.width / 2, y: image.height / 2};
   const side = Math.min(image.width, image.height) / 2;
-  return measureExposure(sampleLuma(image, {centre, side}, INNER_FACE.side));
+  return measureExposure(sampleLuma(image, {centre, side}, EXPOSURE_SAMPLE_SIDE));
 }
 
-function measureInnerFace(alignedFace) {
-  const luma = computeLuma(alignedFace);
-  const lumaValues = [];
-  const laplacianValues = [];
-  for (let row = INNER_FACE.top; row < INNER_FACE.top + INNER_FACE.side; row++) {
-    for (let column = INNER_FACE.left; column < INNER_FACE.left + INNER_FACE.side; column++) {
-      const index = row * ALIGNED_FACE_SIDE + column;
-      const neighbourSum =
-        luma[index - 1] +
-        luma[index + 1] +
-        luma[index - ALIGNED_FACE_SIDE] +
-        luma[index + ALIGNED_FACE_SIDE];
-      lumaValues.push(luma[index]);
-      laplacianValues.push(neighbourSum - 4 * luma[index]);
-    }
-  }
+function computeLaplacian(luma, index) {
+  const horizontalSum = luma[index - 1] + luma[index + 1];
+  const verticalSum = luma[index - ALIGNED_FACE_SIDE] + luma[index + ALIGNED_FACE_SIDE];
+  return horizontalSum + verticalSum - 4 * luma[index];
+}
+
+function measureInnerFace({luma}) {
+  const lumaValues = INNER_FACE_INDEXES.map(index => luma[index]);
+  const laplacianValues = INNER_FACE_INDEXES.map(index => computeLaplacian(luma, index));
   return {
     ...measureExposure(lumaValues),
     // The division makes sharpness independent of exposure and skin tone.

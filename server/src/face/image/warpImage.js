@@ -1,4 +1,4 @@
-import {interpolate} from '../arithmetic.js';
+import {clamp, interpolate} from '../arithmetic.js';
 import {convertToLuma} from './sampleLuma.js';
 
 /**
@@ -15,25 +15,24 @@ export function warpImage(image, transform, outputWidth, outputHeight = outputWi
 
   for (let row = 0; row < outputHeight; row++) {
     for (let column = 0; column < outputWidth; column++) {
-      const sourceX = Math.min(Math.max(a * column - b * row + x, 0), width - 1);
-      const sourceY = Math.min(Math.max(b * column + a * row + y, 0), height - 1);
-      const left = Math.floor(sourceX);
-      const top = Math.floor(sourceY);
+      const sourceX = clamp(a * column - b * row + x, 0, width - 1);
+      const sourceY = clamp(b * column + a * row + y, 0, height - 1);
+      // `| 0` keeps the indexes in integer arithmetic, which Math.floor does not.
+      const left = sourceX | 0;
+      const top = sourceY | 0;
       const weightX = sourceX - left;
       const weightY = sourceY - top;
       const stepX = left < width - 1 ? 3 : 0;
       const stepY = top < height - 1 ? 3 * width : 0;
+      const sourceIndex = 3 * (top * width + left);
+      const outputIndex = row * outputWidth + column;
 
       for (let channel = 0; channel < 3; channel++) {
-        const upperIndex = 3 * (top * width + left) + channel;
+        const upperIndex = sourceIndex + channel;
         const lowerIndex = upperIndex + stepY;
         const upper = interpolate(pixels[upperIndex], pixels[upperIndex + stepX], weightX);
         const lower = interpolate(pixels[lowerIndex], pixels[lowerIndex + stepX], weightX);
-        bgr[(2 - channel) * planeSize + row * outputWidth + column] = interpolate(
-          upper,
-          lower,
-          weightY,
-        );
+        bgr[(2 - channel) * planeSize + outputIndex] = interpolate(upper, lower, weightY);
       }
     }
   }

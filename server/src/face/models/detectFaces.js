@@ -19,14 +19,14 @@ function computeLetterbox(image) {
 function createInput(image, {left, top, width, height}) {
   const {red, green, blue} = cropImage(image, {left: 0, top: 0, width: image.width}, width, height);
   const input = new Float32Array(3 * INPUT_WIDTH * INPUT_HEIGHT);
-  [red, green, blue].forEach((plane, channel) => {
+  for (const [channel, plane] of [red, green, blue].entries()) {
     for (let row = 0; row < height; row++) {
       const rowOffset = (channel * INPUT_HEIGHT + top + row) * INPUT_WIDTH + left;
       for (let column = 0; column < width; column++) {
         input[rowOffset + column] = (plane[row * width + column] - 127) / 128;
       }
     }
-  });
+  }
   return input;
 }
 

@@ -1,6 +1,6 @@
 import {unwrapBody} from '../support/apiClient.js';
 import {createEmployee, createOrganisation} from './accounts.js';
-import {approveRequest} from './approvals.js';
+import {approveRequest, rejectRequest} from './approvals.js';
 
 /** An organisation with a manager and one of their reports. Neither has the approver role. */
 export async function createTeam(server, organisationOptions) {
@@ -57,4 +57,33 @@ export function createHoliday({admin}, overrides) {
 
 export function setWorkingDays({admin}, workingDays) {
   return unwrapBody(admin.api.put('/working-week', {workingDays}));
+}
+
+/** Returns the response, whatever its status. */
+export function cancelLeave(person, requestId) {
+  return person.api.post(`/leave-requests/${requestId}/cancel`);
+}
+
+/** A team whose March 2027 holds a holiday, team leave, and own requests in three statuses. */
+export async function createTeamWithLeave(server) {
+  const team = await createTeam(server);
+  const {organisation, manager, employee} = team;
+  const peer = await createEmployee(server, organisation, {
+    name: 'Tomás Alvarez',
+    managerId: manager.id,
+  });
+  const {typeId} = await getLeaveBalance(employee, {name: 'Casual'});
+  await createHoliday(organisation);
+  await createApprovedLeave(organisation, manager, {from: '2027-03-04', to: '2027-03-05'});
+  await createApprovedLeave(organisation, peer, {from: '2027-03-17', to: '2027-03-23'}, manager);
+  const approvedRequest = await createApprovedLeave(organisation, employee, {}, manager);
+  const rejectedRequest = await createLeaveRequest(employee, {from: '2027-03-10'});
+  await rejectRequest(manager, 'leave', rejectedRequest.id, 'The audit is on that day');
+  const pendingRequest = await createLeaveRequest(employee, {
+    typeId,
+    from: '2027-03-22',
+    to: '2027-03-23',
+    reason: 'Moving house',
+  });
+  return {...team, approvedRequest, rejectedRequest, pendingRequest};
 }

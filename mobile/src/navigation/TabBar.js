@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {SyncBar} from '../screens/offline/SyncBar.js';
 import {CONTENT_WIDTH_STYLE, useStyles} from '../theme/index.js';
 import {TabButton} from './TabButton.js';
 
@@ -8,6 +9,7 @@ export function TabBar({tabs, state, navigation, insets}) {
 
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <SyncBar />
       <View role="tablist" style={styles.tabs}>
         {tabs.map(tab => (
           <TabButton

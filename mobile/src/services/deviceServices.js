@@ -9,6 +9,7 @@ import {files} from './files.js';
 import {location} from './location.js';
 import {network} from './network.js';
 import {notifier} from './notifier.js';
+import {queueStorage} from './queueStorage.js';
 import {secureStorage} from './secureStorage.js';
 import {storage} from './storage.js';
 
@@ -25,6 +26,7 @@ export const deviceServices = {
   location,
   network,
   notifier,
+  queueStorage,
   responseStorage: storage,
   secureStorage,
   storage,

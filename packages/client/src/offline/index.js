@@ -1,6 +1,6 @@
 import {offlineSlice} from './offlineSlice.js';
 
 export const offlineReducer = offlineSlice.reducer;
-export function useOfflineSync() {}
+export {useOfflineSync} from './useOfflineSync.js';
 export {useQueueItems} from './useQueueItems.js';
 export {useSyncStatus} from './useSyncStatus.js';

@@ -62,6 +62,8 @@ CREATE TABLE visits (
   level smallint NOT NULL DEFAULT 1,
   -- Null when a change of identity after check-in has revoked the QR code.
   qr_token text,
+  -- The number_hash of the ID with which the visit was last approved.
+  approved_number_hash bytea,
   reschedule_count smallint NOT NULL DEFAULT 0 CHECK (reschedule_count <= 2),
   cancel_reason text,
   checked_in_at timestamptz,

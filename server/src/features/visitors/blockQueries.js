@@ -16,12 +16,18 @@ export async function isVisitorBlocked(db, orgId, visitorId) {
   return (await findBlockOfVisitor(db, orgId, visitorId)) !== null;
 }
 
-/** Returns null unless the visitor has booked a visit at the organisation. */
+/**
+ * Returns null unless the visitor has booked a visit at the organisation. The block holds the ID
+ * that the organisation last approved, since the visitor can replace theirs with any number.
+ */
 export function insertBlock(db, orgId, {visitorId, reason}, createdAt) {
   return db.queryRow(
     `INSERT INTO visitor_blocks (org_id, visitor_id, number_hash, reason, created_at)
-     SELECT $1, $2, (SELECT number_hash FROM gov_ids WHERE person_id = $2), $3, $4
-     WHERE EXISTS (SELECT FROM visits WHERE org_id = $1 AND visitor_id = $2)
+     SELECT org_id, visitor_id, coalesce(approved_number_hash, gov_ids.number_hash), $3, $4
+     FROM visits LEFT JOIN gov_ids ON gov_ids.person_id = visits.visitor_id
+     WHERE org_id = $1 AND visitor_id = $2
+     ORDER BY approved_number_hash IS NULL, start_at DESC
+     LIMIT 1
      RETURNING id, visitor_id, reason, created_at`,
     [orgId, visitorId, reason, createdAt],
   );

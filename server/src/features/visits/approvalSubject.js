@@ -2,11 +2,11 @@ import {ApiError} from '@portico/domain/errors';
 import {assertVisitApprovable, getVisitStatus} from '@portico/domain/visits';
 import {formatZonedTimestamp} from '../../platform/time.js';
 import {checkVisitorId} from '../govIds/idStatus.js';
+import {deleteReviewWithoutPendingVisit} from '../govIds/reviewQueries.js';
 import {isVisitorBlocked} from '../visitors/blockQueries.js';
 import {notifyHost, notifyVisitor, publishVisitChange} from './announcements.js';
 import {describeVisitForStaff} from './describeVisitDetail.js';
-import {findVisit, listVisitsById, lockVisit, updateVisit} from './queries.js';
-import {finishVisit} from './transitions.js';
+import {findVisit, listVisitsById, lockVisit, recordApprovedId, updateVisit} from './queries.js';
 
 async function assertDecidable(context, db, {subjectId, decision}) {
   const visit = await lockVisit(db, subjectId);
@@ -22,11 +22,12 @@ async function assertDecidable(context, db, {subjectId, decision}) {
 
 async function applyDecision(context, db, {subjectId, status, level}) {
   const lockedVisit = await lockVisit(db, subjectId);
-  if (status === 'rejected') await finishVisit(context, db, lockedVisit, {status});
-  else publishVisitChange(context, db, await updateVisit(db, lockedVisit, {status, level}));
+  const visit = await updateVisit(db, lockedVisit, {status, level});
+  publishVisitChange(context, db, visit);
   if (status === 'pending') return;
 
-  const visit = {...lockedVisit, status};
+  if (status === 'approved') await recordApprovedId(db, visit.id);
+  else await deleteReviewWithoutPendingVisit(db, visit.orgId, visit.visitorId);
   await notifyVisitor(context, db, visit, status);
   await notifyHost(context, db, visit, status);
 }

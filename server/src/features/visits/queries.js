@@ -86,6 +86,14 @@ export async function updateVisit(db, lockedVisit, changes) {
   return findVisit(db, visit.id);
 }
 
+export async function recordApprovedId(db, visitId) {
+  await db.execute(
+    `UPDATE visits SET approved_number_hash = gov_ids.number_hash
+     FROM gov_ids WHERE visits.id = $1 AND gov_ids.person_id = visits.visitor_id`,
+    [visitId],
+  );
+}
+
 export function listVisitsInvolving(db, personId) {
   return db.queryRows(
     `${SELECT_VISITS} WHERE visits.visitor_id = $1 OR visits.host_id = $1 ORDER BY visits.start_at`,
@@ -94,9 +102,11 @@ export function listVisitsInvolving(db, personId) {
 }
 
 export async function anonymiseVisits(db, visitorId) {
-  await db.execute('UPDATE visits SET purpose = NULL, qr_token = NULL WHERE visitor_id = $1', [
-    visitorId,
-  ]);
+  await db.execute(
+    `UPDATE visits SET purpose = NULL, qr_token = NULL, approved_number_hash = NULL
+     WHERE visitor_id = $1`,
+    [visitorId],
+  );
 }
 
 export async function hasBookedVisit(db, visitorId) {

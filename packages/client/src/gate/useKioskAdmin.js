@@ -26,15 +26,15 @@ function describeKiosk(kiosk) {
 }
 
 function useKioskConfirmation(actionName, mutate) {
-  const {t} = useTranslation(undefined, {keyPrefix: `gate.kiosks.${actionName}`});
+  const {t} = useTranslation();
   return useConfirmation({
     describe: ({name}) => ({
-      title: t('title', {name}),
-      message: t('message'),
-      confirmLabel: t('label'),
+      title: t(`gate.kiosks.${actionName}.title`, {name}),
+      message: t(`gate.kiosks.${actionName}.message`),
+      confirmLabel: t(`gate.kiosks.${actionName}.label`),
     }),
     onConfirm: kiosk => mutate(kiosk.id).unwrap(),
-    successMessage: t('success'),
+    successMessage: t(`gate.kiosks.${actionName}.success`),
   });
 }
 

@@ -1,5 +1,6 @@
 export {describeProblem} from './describeProblem.js';
 export {describeProgress} from './describeProgress.js';
+export {getFaceCaptureProps} from './getFaceCaptureProps.js';
 export {createGuardPin} from './guardPin.js';
 export {useKiosk} from './useKiosk.js';
 export {useKioskDetails} from './useKioskDetails.js';
@@ -11,3 +12,4 @@ export {KEYPAD_DIGITS, usePinEntry} from './usePinEntry.js';
 export {useTemperatureForm} from './useTemperatureForm.js';
 export {useTemperaturePrompt} from './useTemperaturePrompt.js';
 export {useThermometerPairing} from './useThermometerPairing.js';
+export {VIEWFINDER_PATH} from './viewfinder.js';

@@ -11,6 +11,7 @@ export const INITIAL_KIOSK_STATE = {
   /** `{tempC, temperatureSource}` */
   reading: null,
   implausibleTempC: null,
+  hasRecaptured: false,
   outcome: null,
   error: null,
 };
@@ -18,6 +19,17 @@ export const INITIAL_KIOSK_STATE = {
 function receiveReading(tempC) {
   if (!isPlausibleTemperature(tempC)) return {reading: null, implausibleTempC: tempC};
   return {reading: {tempC, temperatureSource: 'bluetooth'}, implausibleTempC: null};
+}
+
+// Only one new capture starts by itself: an uncertain one counts towards the face lock.
+function receiveError({hasRecaptured}, {error}) {
+  if (!RECAPTURE_ERROR_CODES.includes(error.code)) return {step: 'error', error};
+  return {step: hasRecaptured ? 'error' : 'face', capture: null, hasRecaptured: true, error};
+}
+
+function getRetryStep({capture, hasRecaptured}) {
+  if (capture) return 'checkingEntry';
+  return hasRecaptured ? 'face' : 'checkingCard';
 }
 
 /** Each event, the steps in which it counts, and the fields that it changes. */
@@ -55,14 +67,11 @@ const TRANSITIONS = {
   },
   requestFailed: {
     steps: ['checkingCard', 'checkingEntry'],
-    apply: (_state, {error}) =>
-      RECAPTURE_ERROR_CODES.includes(error.code)
-        ? {step: 'face', capture: null, error}
-        : {step: 'error', error},
+    apply: receiveError,
   },
   retryRequested: {
     steps: ['error'],
-    apply: ({capture}) => ({step: capture ? 'checkingEntry' : 'checkingCard', error: null}),
+    apply: state => ({step: getRetryStep(state), error: null}),
   },
 };
 

@@ -51,6 +51,16 @@ describe('reduceKioskState', () => {
     expect(state).toMatchObject({step: 'face', capture: null, reading: {tempC: 36.8}});
   });
 
+  test('waits for the visitor before a third capture', () => {
+    const poorQuality = createFailure('POOR_QUALITY');
+    const events = [...UP_TO_CHECK, poorQuality, CAPTURE, SETTLE, poorQuality];
+
+    expect([applyEvents(...events).step, applyEvents(...events, RETRY).step]).toEqual([
+      'error',
+      'face',
+    ]);
+  });
+
   test('repeats the same check after a timeout', () => {
     expect(applyEvents(...UP_TO_CHECK, createFailure('TIMEOUT'), RETRY)).toEqual(
       applyEvents(...UP_TO_CHECK),

@@ -9,7 +9,6 @@ import {
   rescheduleVisit,
   submitGovId,
 } from '../../../../test/factories/visits.js';
-import {unwrapBody} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 
 const server = setUpTestServer();

@@ -1,23 +1,24 @@
 import {computeEditDistance} from './editDistance.js';
 
 // In small print OCR reads the first letter of each pair as the second, and seldom the reverse.
-const ONE_WAY_MISREADINGS = ['MN', 'MH', 'WV', 'WU', 'QO', 'DO', 'GC', 'EF'];
-const FILLER_MISREADINGS = ['K', 'C', 'S'];
+const ONE_WAY_SUBSTITUTIONS = ['MN', 'MH', 'WV', 'WU', 'QO'];
+const LIKELY_ORIGINAL_WEIGHT = 3;
+const FILLER_MISREADINGS = ['K', 'C'];
 
-function isMisreadAs(word, reading) {
+/** Whether OCR often turns `word` into `reading`, which is one edit away, but seldom the reverse. */
+function isOneWayError(word, reading) {
+  if (reading.length < word.length) return word[0] === reading[0] && word.at(-1) === reading.at(-1);
   const index = [...word].findIndex((letter, letterIndex) => letter !== reading[letterIndex]);
   return (
-    word.length === reading.length && ONE_WAY_MISREADINGS.includes(word[index] + reading[index])
+    word.length === reading.length && ONE_WAY_SUBSTITUTIONS.includes(word[index] + reading[index])
   );
 }
 
-/** Whether OCR commonly turns `word` into `reading`, which is one edit away from it. */
 function isCommonError(word, reading) {
-  const hasDroppedLetter = reading.length < word.length;
   const hasMisreadFiller = FILLER_MISREADINGS.some(letter =>
     [letter + word, word + letter].includes(reading),
   );
-  return hasDroppedLetter || hasMisreadFiller || isMisreadAs(word, reading);
+  return reading.length < word.length || hasMisreadFiller || isOneWayError(word, reading);
 }
 
 /**
@@ -26,7 +27,8 @@ function isCommonError(word, reading) {
  */
 export function isSpellingContradicted(word, readWords) {
   const countReadings = spelling => readWords.filter(readWord => readWord === spelling).length;
+  const getWeight = rival => (isOneWayError(rival, word) ? LIKELY_ORIGINAL_WEIGHT : 1);
   return readWords
     .filter(rival => computeEditDistance(word, rival) === 1 && !isCommonError(word, rival))
-    .some(rival => isMisreadAs(rival, word) || countReadings(rival) > countReadings(word));
+    .some(rival => getWeight(rival) * countReadings(rival) > countReadings(word));
 }

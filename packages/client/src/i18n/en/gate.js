@@ -41,7 +41,6 @@ export const gate = {
     everyone: 'Everyone',
     show: 'Show',
     arrived: 'Arrived',
-    arrivedAt: 'Arrived: {{time}}',
     phone: 'Phone',
     details: 'Details',
     accountedFor: 'Safe',
@@ -87,7 +86,7 @@ export const gate = {
     pairing: {
       title: 'Pair {{name}}',
       message:
-        'On the gate’s device, open Portico while signed out, choose “Pair a kiosk” and enter this code.',
+        'On the gate’s device, open Portico while signed out, choose “Set up this device as a gate kiosk” and enter this code.',
       expiresIn: 'Works once · expires in {{time}}',
       expired: 'This code has expired.',
       pairedTitle: 'Kiosk paired',

@@ -7,6 +7,7 @@ export const kiosk = {
     message: 'Turn this device into a gate kiosk. An admin gets the pairing code under Kiosks.',
     code: 'Pairing code',
     submit: 'Start kiosk',
+    signIn: 'Sign in instead',
     revokedTitle: 'This kiosk was disconnected',
     revokedMessage: 'An admin revoked it or paired another device. Ask for a new pairing code.',
   },
@@ -15,7 +16,7 @@ export const kiosk = {
     message: 'Welcome to {{name}}. Hold your visitor card up to the camera.',
     repeated: 'This card was just checked. To try again, take it away and show it once more.',
     camera: 'QR scanner',
-    cameraFailed: 'The camera isn’t available. Please speak to the guard.',
+    cameraFailed: 'Camera unavailable',
     cameraDenied: 'The kiosk needs the camera to scan QR cards and check faces.',
   },
   checking: {
@@ -23,7 +24,7 @@ export const kiosk = {
     checkingEntry: 'Checking your entry',
     message: 'This takes only a moment.',
   },
-  face: {title: 'Look at the camera'},
+  face: {title: 'Face check'},
   temperature: {
     title: 'Temperature check',
     waiting: 'Stay still while your temperature is taken.',
@@ -82,7 +83,7 @@ export const kiosk = {
     confirmation: 'Repeat the PIN',
     wasChanged: 'PIN changed',
   },
-  settings: {limit: 'Temperature limit', language: 'Language', kiosk: 'Kiosk'},
+  settings: {limit: 'Temperature limit'},
   thermometer: {
     title: 'Thermometer',
     unpairedHint: 'Without one, the guard types each temperature.',

@@ -41,7 +41,6 @@ export const gate = {
     everyone: 'Todos',
     show: 'Mostrar',
     arrived: 'Llegada',
-    arrivedAt: 'Llegada: {{time}}',
     phone: 'Teléfono',
     details: 'Detalles',
     accountedFor: 'A salvo',
@@ -94,7 +93,7 @@ export const gate = {
     pairing: {
       title: 'Vincular {{name}}',
       message:
-        'En el dispositivo del acceso, abre Portico sin iniciar sesión, elige «Vincular un quiosco» y escribe este código.',
+        'En el dispositivo del acceso, abre Portico sin iniciar sesión, elige «Usar este dispositivo como quiosco» y escribe este código.',
       expiresIn: 'Un solo uso · caduca en {{time}}',
       expired: 'Este código ha caducado.',
       pairedTitle: 'Quiosco vinculado',

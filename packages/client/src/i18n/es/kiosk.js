@@ -8,6 +8,7 @@ export const kiosk = {
       'Convierte este dispositivo en un quiosco de acceso. Un administrador obtiene el código en Quioscos.',
     code: 'Código de vinculación',
     submit: 'Iniciar quiosco',
+    signIn: 'Prefiero iniciar sesión',
     revokedTitle: 'Este quiosco se ha desconectado',
     revokedMessage: 'Un administrador lo revocó o vinculó otro dispositivo. Pide un código nuevo.',
   },
@@ -16,7 +17,7 @@ export const kiosk = {
     message: 'Te damos la bienvenida a {{name}}. Acerca tu tarjeta de visitante a la cámara.',
     repeated: 'Esta tarjeta se acaba de comprobar. Para repetir, retírala y vuelve a mostrarla.',
     camera: 'Lector de QR',
-    cameraFailed: 'La cámara no está disponible. Habla con el personal de seguridad.',
+    cameraFailed: 'Cámara no disponible',
     cameraDenied: 'El quiosco necesita la cámara para leer tarjetas QR y verificar rostros.',
   },
   checking: {
@@ -24,7 +25,7 @@ export const kiosk = {
     checkingEntry: 'Comprobando tu entrada',
     message: 'Solo tardará un momento.',
   },
-  face: {title: 'Mira a la cámara'},
+  face: {title: 'Verificación facial'},
   temperature: {
     title: 'Control de temperatura',
     waiting: 'No te muevas mientras se mide tu temperatura.',
@@ -88,7 +89,7 @@ export const kiosk = {
     confirmation: 'Repite el PIN',
     wasChanged: 'PIN cambiado',
   },
-  settings: {limit: 'Límite de temperatura', language: 'Idioma', kiosk: 'Quiosco'},
+  settings: {limit: 'Límite de temperatura'},
   thermometer: {
     title: 'Termómetro',
     unpairedHint: 'Sin termómetro, el personal de seguridad anota cada temperatura.',

@@ -1,0 +1,26 @@
+import {usePairingCode} from '@portico/client/gate';
+import {useTranslation} from 'react-i18next';
+import {CopyField, Notice, Text} from '../../components/index.js';
+
+export function PairingCode({pairingCode, onRenew}) {
+  const {t} = useTranslation();
+  const {codeText, isExpired, expiryText} = usePairingCode(pairingCode);
+  if (isExpired) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('gate.kiosks.pairing.expired')}
+        action={{label: t('gate.kiosks.newCode'), onPress: onRenew}}
+      />
+    );
+  }
+  return (
+    <>
+      <Text color="textSecondary">{t('gate.kiosks.pairing.message')}</Text>
+      <CopyField label={t('kiosk.pairing.code')} value={codeText} isLarge />
+      <Text variant="caption" color="textSecondary">
+        {expiryText}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import {describeProblem} from '@portico/client/kiosk';
+import {useTranslation} from 'react-i18next';
+import {Button, Illustration, Row} from '../../../components/index.js';
+import {KioskStage} from './KioskStage.js';
+import {useKioskLayout} from './useKioskLayout.js';
+
+export function ProblemView({kiosk: {flow}}) {
+  const {t} = useTranslation();
+  const {visualSize} = useKioskLayout();
+  const {illustration, title, message} = describeProblem(flow.error);
+  return (
+    <KioskStage
+      title={title}
+      message={message}
+      visual={<Illustration name={illustration} width={visualSize} />}
+    >
+      {flow.error && (
+        <Row gap="sm" justify="center" isWrapping>
+          <Button label={t('common.retry')} icon="refresh" onPress={flow.retry} />
+          <Button label={t('kiosk.startOver')} variant="outlined" onPress={flow.reset} />
+        </Row>
+      )}
+    </KioskStage>
+  );
+}

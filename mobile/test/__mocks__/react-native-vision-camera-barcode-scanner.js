@@ -1,0 +1,3 @@
+export function useBarcodeScannerOutput({onBarcodeScanned}) {
+  return {onBarcodeScanned};
+}

@@ -1,66 +1,17 @@
-import {extractSignInCode} from '../../dev/mailbox.js';
-import {createFakeIdVerifier} from '../../dev/standIns/fakeIdVerifier.js';
-import {createFixtureFaceEngine} from '../../dev/standIns/fixtureFaceEngine.js';
 import {readConfig} from '../../server/src/platform/config.js';
-import {createLogger} from '../../server/src/platform/logger.js';
-import {startServer} from '../../server/src/startServer.js';
-import {createApiClient} from './apiClient.js';
-import {createHttpTransport} from './httpTransport.js';
-import {runJob, runQueuedJobs} from './jobRunner.js';
-import {createMemoryMailer} from './memoryMailer.js';
-import {createTestClock, INITIAL_TEST_TIME} from './testClock.js';
+import {startServerWithStandIns} from './startServerWithStandIns.js';
 import {createTestDatabase} from './testDatabase.js';
 import {buildTestEnvironment} from './testEnvironment.js';
 
-const ERROR_LOG_LEVEL = 50;
-
-function createCapturingLogger(logLines) {
-  return createLogger('info', {
-    write(line) {
-      logLines.push(line);
-      const {level, err, msg} = JSON.parse(line);
-      if (level >= ERROR_LOG_LEVEL) console.error(err?.stack ?? msg);
-    },
-  });
-}
-
-/**
- * Starts the real server in this process, on a throwaway database, with stand-ins for the clock,
- * mail, face engine and ID verifier. Jobs run only when the test runs them.
- */
-export async function startTestServer({webDirectory, environment, ...adapterOverrides} = {}) {
+/** Runs startServerWithStandIns on a throwaway database, which `close` drops. */
+export async function startTestServer({environment, ...options} = {}) {
   const testDatabase = await createTestDatabase();
-  const logLines = [];
-  const adapters = {
-    config: readConfig(buildTestEnvironment(testDatabase.url, environment)),
-    logger: createCapturingLogger(logLines),
-    clock: createTestClock(),
-    mailer: createMemoryMailer(),
-    faceEngine: createFixtureFaceEngine(),
-    idVerifier: createFakeIdVerifier(),
-    ...adapterOverrides,
-  };
-  const {context, port, close} = await startServer(adapters, {webDirectory, runsWorkers: false});
-  const url = `http://127.0.0.1:${port}`;
-  context.config.publicUrl = url;
-
+  const config = readConfig(buildTestEnvironment(testDatabase.url, environment));
+  const server = await startServerWithStandIns({config, ...options});
   return {
-    ...adapters,
-    url,
-    context,
-    logLines,
-    database: context.database,
-    createClient: token => createApiClient(createHttpTransport(url), token),
-    readSignInCode: email => extractSignInCode(adapters.mailer.listMessagesTo(email)),
-    runQueuedJobs: () => runQueuedJobs(context),
-    runScheduledJob: name => runJob(context, {name}),
-    resetStandIns() {
-      adapters.clock.setTime(INITIAL_TEST_TIME);
-      adapters.faceEngine.reset?.();
-      adapters.idVerifier.reset?.();
-    },
+    ...server,
     async close() {
-      await close();
+      await server.close();
       await testDatabase.drop();
     },
   };

@@ -1,7 +1,8 @@
 import {useMarkAttendance} from '@portico/client/attendance';
 import {useTranslation} from 'react-i18next';
-import {Screen, StackHeader} from '../../components/index.js';
+import {Screen} from '../../components/index.js';
 import {useOpenScreen} from '../../navigation/useOpenScreen.js';
+import {CaptureHeader} from '../face/capture/CaptureHeader.js';
 import {FaceCapture} from '../face/capture/FaceCapture.js';
 import {LocatingView} from './LocatingView.js';
 import {MarkRefusal} from './MarkRefusal.js';
@@ -14,7 +15,7 @@ export function MarkAttendanceScreen() {
   const {step, choice, refusal, result, captureProps, choosePunchType, retry} = useMarkAttendance();
   const title = t('attendance.mark.title');
   const openHome = () => openScreen('Home');
-  const header = <StackHeader title={title} leading="close" onBack={openHome} />;
+  const header = <CaptureHeader title={title} onClose={openHome} />;
 
   if (step === 'capturing')
     return <FaceCapture title={title} onClose={openHome} {...captureProps} />;

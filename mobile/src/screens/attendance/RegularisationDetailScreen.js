@@ -4,6 +4,7 @@ import {
   Button,
   ConfirmationSheet,
   DetailSkeleton,
+  IconButton,
   QueryView,
   Screen,
   StackHeader,
@@ -11,9 +12,16 @@ import {
 import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
 import {RegularisationComparison} from './RegularisationComparison.js';
 
-export function RegularisationDetailScreen({route}) {
+export function RegularisationDetailScreen({navigation, route}) {
   const {t} = useTranslation();
   const {query, canCancel, cancellation} = useRegularisationDetail(route.params.id);
+  const dayButton = (
+    <IconButton
+      icon="calendar-today-outline"
+      accessibilityLabel={t('regularisation.detail.viewDay')}
+      onPress={() => navigation.navigate('AttendanceDay', {date: query.data.date}, {pop: true})}
+    />
+  );
   const cancelButton = (
     <Button
       label={t('regularisation.cancel.action')}
@@ -25,7 +33,9 @@ export function RegularisationDetailScreen({route}) {
 
   return (
     <Screen
-      header={<StackHeader title={t('regularisation.detail.title')} />}
+      header={
+        <StackHeader title={t('regularisation.detail.title')} trailing={query.data && dayButton} />
+      }
       footer={canCancel && cancelButton}
       onRefresh={query.refetch}
     >

@@ -3,9 +3,7 @@ import {useOverview} from '@portico/client/overview';
 import {useSiteOptions} from '@portico/client/sites';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BarChart} from '../../components/charts/BarChart.js';
 import {
-  Card,
   DetailSkeleton,
   FilterChips,
   IconButton,
@@ -13,13 +11,12 @@ import {
   Row,
   Screen,
   StackHeader,
-  StatusChip,
-  Text,
 } from '../../components/index.js';
 import {SetupSteps} from '../organisation/SetupSteps.js';
 import {AttentionList} from './AttentionList.js';
 import {GateActivity} from './GateActivity.js';
 import {OverviewStat} from './OverviewStat.js';
+import {TrendCard} from './TrendCard.js';
 
 export function OverviewScreen({navigation}) {
   const {t} = useTranslation();
@@ -64,17 +61,7 @@ export function OverviewScreen({navigation}) {
               ))}
             </Row>
             <AttentionList items={overview.attentionItems} />
-            <Card>
-              <Text role="heading" variant="heading">
-                {overview.chart.label}
-              </Text>
-              <BarChart {...overview.chart} />
-              <Row gap="sm">
-                {overview.chart.series.map(({key, ...chip}) => (
-                  <StatusChip key={key} {...chip} />
-                ))}
-              </Row>
-            </Card>
+            <TrendCard chart={overview.chart} hasTrend={overview.hasTrend} />
             <GateActivity list={gateEvents} />
           </>
         )}

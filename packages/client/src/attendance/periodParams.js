@@ -3,10 +3,14 @@ import {dateField, monthField} from '@portico/domain/validation';
 import {formatRelativeDay, getCurrentMonth, getToday} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 
+export function isValidDate(date) {
+  return dateField().required().isValidSync(date);
+}
+
 // Screen parameters can come from a typed URL, so an invalid one falls back to the present.
 
 export function resolveDate(date) {
-  return dateField().required().isValidSync(date) ? date : getToday();
+  return isValidDate(date) ? date : getToday();
 }
 
 export function resolveMonth(month) {

@@ -5,7 +5,7 @@ import {usePagedList} from '../api/index.js';
 import {useSearch} from '../forms/index.js';
 import {attendanceApi} from './attendanceApi.js';
 import {describeDayRow, describeMonthRow, describeTotals} from './describeSheet.js';
-import {getDaySwitcherProps, resolveDate, resolveMonth} from './periodParams.js';
+import {getDaySwitcherProps, isValidDate, resolveDate, resolveMonth} from './periodParams.js';
 
 const PERIODS = ['day', 'month'];
 
@@ -38,6 +38,10 @@ export function useAttendanceSheet(params, setParams) {
   const totals = totalsQuery.error ? totalsQuery.currentData : totalsQuery.data;
   const bindParam = (name, value) => ({value, onChange: next => setParams({[name]: next})});
 
+  function setDate(nextDate) {
+    if (isValidDate(nextDate)) setParams({date: nextDate});
+  }
+
   return {
     isDay,
     month,
@@ -56,8 +60,8 @@ export function useAttendanceSheet(params, setParams) {
       ],
     },
     siteField: bindParam('siteId', siteId),
-    dateField: bindParam('date', date),
-    daySwitcher: getDaySwitcherProps(date, nextDate => setParams({date: nextDate})),
+    dateField: {value: date, onChange: setDate},
+    daySwitcher: getDaySwitcherProps(date, setDate),
     setMonth: nextMonth => setParams({month: nextMonth}),
   };
 }

@@ -4,7 +4,7 @@ import {formatDuration, formatWeekdayDate} from '../format/index.js';
 import {useSiteOptions} from '../sites/index.js';
 import {attendanceApi} from './attendanceApi.js';
 import {describeAttendanceDay} from './describeAttendanceDay.js';
-import {resolveDate} from './periodParams.js';
+import {isValidDate} from './periodParams.js';
 
 function getShiftNotice(t, {date, inTime, outTime}, today) {
   if (!inTime) return null;
@@ -34,7 +34,7 @@ export function useShiftHints(values) {
   const {t} = useTranslation();
   const {sites} = useSiteOptions();
   const {date, personId} = values;
-  const hasDate = resolveDate(date) === date;
+  const hasDate = isValidDate(date);
   const {currentData: day} = attendanceApi.useGetAttendanceDayQuery(
     {date, personId},
     {skip: !hasDate},

@@ -1,4 +1,4 @@
-import {countWorkedMinutes} from '@portico/domain/attendance';
+import {countWorkedMinutes, getOpenUntil} from '@portico/domain/attendance';
 import {DATE_FORMAT} from '@portico/domain/validation';
 import {useEffect} from 'react';
 import {
@@ -16,23 +16,28 @@ import {formatShift, listShiftFigures} from './formatShift.js';
 import {getStatusChip} from './getStatusChip.js';
 import {useServerTime} from './useServerTime.js';
 
-function getTodayChip({status, record}) {
-  if (record?.outAt)
-    return {label: i18n.t('attendance.home.checkedOut'), tone: 'accent', icon: 'logout'};
-  if (record) {
+function getTodayChip({status, record}, isAtWork) {
+  if (isAtWork) {
     const label = i18n.t('attendance.home.inAtSite', {siteName: record.siteName});
     return {label, tone: 'success', icon: 'check-circle'};
   }
+  if (record?.outAt) {
+    return {label: i18n.t('attendance.home.checkedOut'), tone: 'accent', icon: 'logout'};
+  }
+  if (record) return getStatusChip('partial');
   const chip = getStatusChip(status);
   return status === 'leave' ? {...chip, label: i18n.t('attendance.home.onLeave')} : chip;
 }
 
 function describeToday(today, serverTime) {
   const {date, record, holidayName, recentDays} = today;
-  const chip = getTodayChip(today);
-  const workedMinutes = record
-    ? countWorkedMinutes({inAt: record.inAt, outAt: record.outAt ?? serverTime})
-    : 0;
+  const isAtWork =
+    Boolean(record) && !record.outAt && serverTime.isBefore(getOpenUntil(record.inAt));
+  const chip = getTodayChip(today, isAtWork);
+  const workedMinutes = countWorkedMinutes({
+    inAt: record?.inAt,
+    outAt: isAtWork ? serverTime : record?.outAt,
+  });
   const isNightShift = record && record.date !== date;
   return {
     subtitle: joinDetails(

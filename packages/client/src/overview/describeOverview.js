@@ -121,6 +121,7 @@ export function describeOverview(overview, siteId) {
   return {
     stats: listStats(overview, attentionItems, siteId),
     attentionItems,
+    hasTrend: trend.some(day => day.presentCount + day.leaveCount > 0),
     chart: {
       label: i18n.t('overview.trend', {count: trend.length}),
       series: [

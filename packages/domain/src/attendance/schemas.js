@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {boolean, object} from 'yup';
+import {boolean, object, string} from 'yup';
 import {locationSchema} from '../geofence/index.js';
 import {
   dateField,
@@ -40,15 +40,16 @@ export const regularisationSchema = object({
   reason: textField(MAX_CORRECTION_REASON_LENGTH).required(),
 });
 
-/** With `isAbsent`, the times are ignored and the day's record is cleared. */
+function ignoreWhenAbsent(field) {
+  return field.when('isAbsent', {is: true, then: () => string().nullable().strip()});
+}
+
+/** With `isAbsent`, the day's times are cleared. */
 export const correctionSchema = regularisationSchema.shape({
   personId: uuidField().required(),
   isAbsent: boolean().default(false),
-  inTime: timeField().when('isAbsent', {
-    is: true,
-    then: schema => schema.nullable(),
-    otherwise: schema => schema.required(),
-  }),
+  inTime: ignoreWhenAbsent(regularisationSchema.fields.inTime),
+  outTime: ignoreWhenAbsent(regularisationSchema.fields.outTime),
 });
 
 export const dateParamsSchema = object({date: dateField().required()});

@@ -6,6 +6,7 @@ import {
   BarChart,
   Card,
   ChartLegend,
+  EmptyState,
   Page,
   QueryView,
   SiteField,
@@ -62,9 +63,18 @@ export function OverviewPage() {
             <CardPair>
               <Card
                 title={overview.chart.label}
-                action={<ChartLegend series={overview.chart.series} />}
+                action={overview.hasTrend && <ChartLegend series={overview.chart.series} />}
               >
-                <BarChart {...overview.chart} />
+                {overview.hasTrend ? (
+                  <BarChart {...overview.chart} />
+                ) : (
+                  <EmptyState
+                    isCompact
+                    illustration="clock"
+                    title={t('overview.noTrend')}
+                    message={t('overview.noTrendMessage')}
+                  />
+                )}
               </Card>
               <AttentionCard items={overview.attentionItems} />
             </CardPair>

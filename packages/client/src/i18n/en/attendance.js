@@ -70,7 +70,7 @@ export const attendance = {
       title: 'Ending a shift or starting one?',
       message: 'You checked in yesterday at {{time}} at {{siteName}}.',
       out: 'End yesterday’s shift',
-      outHint: 'Check out of {{date}}',
+      outHint: 'Check out of the shift of {{date}}',
       in: 'Start today',
       inHint: 'Check in for a new day',
       inHintWithoutCheckOut: 'Yesterday stays without a check-out',

@@ -16,6 +16,8 @@ export const overview = {
   allClearMessage: 'Nothing needs your attention right now.',
   andMore: '{{items}} and more',
   trend: 'Attendance, last {{count}} working days',
+  noTrend: 'No check-ins yet',
+  noTrendMessage: 'The trend appears once people start checking in.',
   present: 'Present',
   gateActivity: 'Gate activity',
   purposes: {attendance: 'Attendance', gate: 'Gate', enrol: 'Enrolment'},

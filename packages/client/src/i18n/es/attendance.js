@@ -71,7 +71,7 @@ export const attendance = {
       title: '¿Terminas un turno o empiezas otro?',
       message: 'Ayer fichaste la entrada a las {{time}} en {{siteName}}.',
       out: 'Terminar el turno de ayer',
-      outHint: 'Ficha la salida del {{date}}',
+      outHint: 'Ficha la salida del turno del {{date}}',
       in: 'Empezar hoy',
       inHint: 'Ficha la entrada de un día nuevo',
       inHintWithoutCheckOut: 'Ayer se queda sin salida',

@@ -16,6 +16,8 @@ export const overview = {
   allClearMessage: 'Ahora mismo nada requiere tu atención.',
   andMore: '{{items}} y más',
   trend: 'Asistencia, últimos {{count}} días laborables',
+  noTrend: 'Aún no hay fichajes',
+  noTrendMessage: 'La tendencia aparecerá con los primeros fichajes.',
   present: 'Presentes',
   gateActivity: 'Actividad en los accesos',
   purposes: {attendance: 'Asistencia', gate: 'Acceso', enrol: 'Registro facial'},

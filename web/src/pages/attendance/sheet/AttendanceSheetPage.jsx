@@ -6,7 +6,6 @@ import {
   ActionButton,
   Card,
   ChipList,
-  DateField,
   EmptyState,
   FilterChips,
   MonthSwitcher,
@@ -25,6 +24,7 @@ import {CorrectionDialog} from '../CorrectionDialog.jsx';
 import {useDialogSubject} from '../useDialogSubject.js';
 import {PeopleDayTable} from './PeopleDayTable.jsx';
 import {PeopleMonthTable} from './PeopleMonthTable.jsx';
+import {SheetDateField} from './SheetDateField.jsx';
 
 export function AttendanceSheetPage() {
   const {t} = useTranslation();
@@ -89,7 +89,7 @@ export function AttendanceSheetPage() {
                 emptyLabel={t('common.allSites')}
                 {...sheet.siteField}
               />
-              {isDay && <DateField aria-label={t('common.date')} {...sheet.dateField} />}
+              {isDay && <SheetDateField {...sheet.dateField} />}
             </Toolbar>
             {isDay ? (
               <>

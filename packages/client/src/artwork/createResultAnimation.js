@@ -56,8 +56,12 @@ function createDiscLayer({color, diameter, opacity, startFrame}) {
 }
 
 function createPath(vertices) {
-  const tangents = vertices.map(() => [0, 0]);
-  return {ty: 'sh', ks: createConstant({c: false, v: vertices, i: tangents, o: tangents})};
+  // lottie-web converts tangents in place, so `i` and `o` must not share their arrays.
+  const createTangents = () => vertices.map(() => [0, 0]);
+  return {
+    ty: 'sh',
+    ks: createConstant({c: false, v: vertices, i: createTangents(), o: createTangents()}),
+  };
 }
 
 function createGlyphLayer(polylines, color) {

@@ -5,10 +5,10 @@ import {IconDisc} from '../display/IconDisc.js';
 import {Text} from '../display/Text.js';
 import {TONE_ICONS} from './toneIcons.js';
 
-export function ToastCard({tone, title, message}) {
+export function ToastCard({tone, title, message, onDismiss}) {
   const styles = useStyles(createStyles);
   return (
-    <Card style={styles.card}>
+    <Card role="alert" onPress={onDismiss} style={styles.card}>
       <IconDisc icon={TONE_ICONS[tone]} tone={tone} size={36} />
       <View style={styles.texts}>
         {Boolean(title) && <Text variant="label">{title}</Text>}
@@ -25,7 +25,7 @@ const createStyles = ({spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    boxShadow: '0 8px 24px rgba(4, 11, 17, 0.18)',
+    boxShadow: '0 1px 8px rgba(4, 11, 17, 0.2)',
   },
   texts: {flex: 1},
 });

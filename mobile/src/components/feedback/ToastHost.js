@@ -4,7 +4,10 @@ import {useTheme} from '../../theme/index.js';
 import {ToastCard} from './ToastCard.js';
 
 // The library keeps a hidden toast mounted, where a screen reader would still find it.
-const TOAST_CONFIG = {card: ({isVisible, props}) => (isVisible ? <ToastCard {...props} /> : null)};
+const TOAST_CONFIG = {
+  card: ({isVisible, props, hide}) =>
+    isVisible ? <ToastCard {...props} onDismiss={hide} /> : null,
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

@@ -1,3 +1,4 @@
+import {getGreeting} from '@portico/client/attendance';
 import {usePerson} from '@portico/client/session';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -10,11 +11,6 @@ import {Text} from '../display/Text.js';
 import {HeaderBar} from './HeaderBar.js';
 import {NotificationBell} from './NotificationBell.js';
 
-function getGreetingKey(hour) {
-  if (hour < 12) return 'mobile.greeting.morning';
-  return hour < 19 ? 'mobile.greeting.afternoon' : 'mobile.greeting.evening';
-}
-
 export function GreetingHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +22,7 @@ export function GreetingHeader() {
       <BrandMark />
       <View style={styles.greeting}>
         <Text variant="caption" color="textSecondary">
-          {t(getGreetingKey(new Date().getHours()))}
+          {getGreeting()}
         </Text>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {person.name}
@@ -38,7 +34,7 @@ export function GreetingHeader() {
         onPress={() => navigation.navigate('Settings')}
         style={styles.avatar}
       >
-        <Avatar name={person.name} tone="accent" />
+        <Avatar name={person.name} />
       </Touchable>
     </HeaderBar>
   );

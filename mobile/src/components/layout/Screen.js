@@ -1,10 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../../hooks/useBottomInset.js';
 import {CONTENT_WIDTH_STYLE, useStyles, useTheme} from '../../theme/index.js';
 import {FLOATING_BUTTON_CLEARANCE} from '../buttons/FloatingButton.js';
 import {NetworkBar} from '../feedback/NetworkBar.js';
+import {FormScrollView} from './FormScrollView.js';
 import {PullToRefresh} from './PullToRefresh.js';
 
 const PAGE_COLORS = ['background', 'surface'];
@@ -46,8 +47,7 @@ export function Screen({
         {header}
         <View style={styles.fill}>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[
                 styles.scrollContent,
@@ -56,7 +56,7 @@ export function Screen({
               ]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}

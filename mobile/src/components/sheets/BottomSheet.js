@@ -1,7 +1,8 @@
-import {KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, Pressable, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '../../theme/index.js';
+import {FormScrollView} from '../layout/FormScrollView.js';
 import {SheetPanel} from './SheetPanel.js';
 
 // iOS refuses to present a sheet while the previous one is still animating out.
@@ -39,13 +40,9 @@ export function BottomSheet({isOpen, onClose, title, footer, isScrollable = true
         >
           <SheetPanel title={title} onClose={onClose} isFullHeight={!isScrollable}>
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
+              <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               children
             )}

@@ -5,11 +5,7 @@ export function AccountCard() {
   const {name, subtitle, chips} = useAccountSummary();
   return (
     <ListCard>
-      <ListRow
-        leading={<Avatar name={name} tone="accent" size={56} />}
-        title={name}
-        subtitle={subtitle}
-      >
+      <ListRow leading={<Avatar name={name} size={56} />} title={name} subtitle={subtitle}>
         {chips.length > 0 && <ChipList chips={chips} />}
       </ListRow>
     </ListCard>

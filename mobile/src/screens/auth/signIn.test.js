@@ -21,7 +21,7 @@ async function requestCode() {
 test('opens on the welcome screen after a fresh install', async () => {
   await renderApp();
 
-  expect(screen.getByRole('heading', {name: 'Walk in with a look'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Get started'})).toBeOnTheScreen();
 });
 
 test('switches the welcome screen to Spanish', async () => {

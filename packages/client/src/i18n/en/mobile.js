@@ -2,7 +2,6 @@ export const mobile = {
   clearSearch: 'Clear search',
   clearSelection: 'Clear selection',
   goBack: 'Go back',
-  greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
   unreadNotifications_one: 'Notifications, {{count}} unread',
   unreadNotifications_other: 'Notifications, {{count}} unread',
   version: 'Portico {{version}}',

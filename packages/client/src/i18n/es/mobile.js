@@ -2,7 +2,6 @@ export const mobile = {
   clearSearch: 'Borrar búsqueda',
   clearSelection: 'Quitar selección',
   goBack: 'Volver',
-  greeting: {morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches'},
   unreadNotifications_one: 'Notificaciones, {{count}} sin leer',
   unreadNotifications_other: 'Notificaciones, {{count}} sin leer',
   version: 'Portico {{version}}',

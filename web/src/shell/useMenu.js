@@ -2,7 +2,7 @@ import {usePendingApprovalCount} from '@portico/client/approvals';
 import {getMenuSections, getTabs} from '@portico/client/navigation';
 import {usePerson} from '@portico/client/session';
 import {matchPath, useLocation} from 'react-router';
-import {getPath, hasRoute} from '../routing/getPath.js';
+import {getPath} from '../routing/getPath.js';
 
 /** The person's tabs and menu sections, each item with its `path`, `count` and `isCurrent`. */
 export function useMenu() {
@@ -24,7 +24,7 @@ export function useMenu() {
       ...item,
       path,
       count: badgeCounts[item.name],
-      isCurrent: hasRoute(item.name) && path === currentPath,
+      isCurrent: path === currentPath,
     };
   }
 

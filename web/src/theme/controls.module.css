@@ -35,6 +35,10 @@
   font-size: 0.8125rem;
 }
 
+.buttonSection[data-position='left'] {
+  margin-inline: 0.125rem 0.5rem;
+}
+
 .buttonLabel {
   overflow: visible;
 }

@@ -69,7 +69,14 @@ export const mantineTheme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
-    Button: {...MEDIUM_SIZE, classNames: {root: classes.button, label: classes.buttonLabel}},
+    Button: {
+      ...MEDIUM_SIZE,
+      classNames: {
+        root: classes.button,
+        label: classes.buttonLabel,
+        section: classes.buttonSection,
+      },
+    },
     Checkbox: {defaultProps: {size: 'md', radius: 6, iconColor: getColor('onPrimary')}},
     Group: {defaultProps: {gap: 'md'}},
     Input: {classNames: {wrapper: classes.inputWrapper, input: classes.input}},

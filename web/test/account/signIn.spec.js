@@ -1,4 +1,4 @@
-import {createEmail, createOrganisation} from '../../../test/factories/accounts.js';
+import {createEmail, createOrganisation, signInAs} from '../../../test/factories/accounts.js';
 import {checkPage, expect, goOffline, goOnline, test} from '../support/index.js';
 import {requestCode, signInWithCode} from './signInSteps.js';
 
@@ -103,6 +103,15 @@ test('returns to sign-in with a notice when the session is revoked', async ({
 
   await expect(page.getByText('Your session has expired')).toBeVisible();
   await checkPage(page, 'session-expired');
+});
+
+test('switches to the account’s language at sign-in', async ({page, server}) => {
+  const {email} = await signInAs(server, createEmail(), {language: 'es'});
+  await page.goto('/');
+
+  await signInWithCode(page, server, email);
+
+  await expect(page.getByRole('heading', {name: '¿Qué te trae por aquí?'})).toBeVisible();
 });
 
 test.describe('in a Spanish browser', () => {

@@ -3,6 +3,7 @@ import {
   createInvitation,
   createOrganisation,
 } from '../../../test/factories/accounts.js';
+import {createEnrolledEmployee} from '../../../test/factories/face.js';
 import {
   checkPage,
   expect,
@@ -136,4 +137,16 @@ test('shows an error for another organisation’s employee', async ({page, serve
 
   await expect(page.getByRole('alert')).toContainText('We couldn’t find that');
   await checkPage(page, 'employee-not-found');
+});
+
+test('resets an enrolled face', async ({page, server, signIn}) => {
+  const employee = await createEnrolledEmployee(server, organisation, {name: LONG_NAME});
+  await signIn(organisation.admin, `/admin/employees/${employee.id}`);
+  await expect(page.getByText('Face enrolled')).toBeVisible();
+  await checkPage(page, 'employee-enrolled');
+
+  await page.getByRole('button', {name: 'Reset face'}).click();
+  await pressDialogButton(page, 'Reset face');
+
+  await expect(page.getByText('Not enrolled')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import {createOrganisation, createSite} from '../../../test/factories/accounts.js';
+import {createKiosk} from '../../../test/factories/gate.js';
 import {
   checkPage,
   expect,
@@ -115,4 +116,15 @@ test('deletes a site that has no records', async ({page}) => {
 
   await expect(page.getByText('Add your first site')).toBeVisible();
   await checkPage(page, 'sites-empty');
+});
+
+test('archives a site that has records and restores it', async ({page}) => {
+  await createKiosk(organisation);
+  await selectMenuItem(page, 'Actions for North Office', 'Remove site');
+  await pressDialogButton(page, 'Remove site');
+  await expect(page.getByRole('row', {name: /North Office.*Archived/})).toBeVisible();
+
+  await selectMenuItem(page, 'Actions for North Office', 'Restore site');
+
+  await expect(page.getByRole('row', {name: /North Office.*Active/})).toBeVisible();
 });

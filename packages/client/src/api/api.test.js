@@ -165,6 +165,17 @@ describe('persisted replies', () => {
     expect((await sendPersistentRead('/visits/1')).data).toEqual({qrPayload: 'signed'});
   });
 
+  it('shorten the timeout of a first load but not of a refetch', async () => {
+    await sendPersistentRead('/visits/1');
+    await restartOffline();
+
+    const query = sendPersistentRead('/visits/1');
+    await query;
+    await query.refetch();
+
+    expect(listConfigs().map(config => config.timeout)).toEqual([15000, 4000, 15000]);
+  });
+
   it('exclude an endpoint without the persist option', async () => {
     await sendRead({url: '/gov-ids/1'});
 

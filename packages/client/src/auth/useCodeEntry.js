@@ -17,7 +17,7 @@ export function useCodeEntry(email) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const getErrorText = useErrorText();
-  const {language} = usePreferences();
+  const {language, setLanguage} = usePreferences();
   const deviceId = useSelector(selectDeviceId);
   const [requestCode] = authApi.useRequestSignInCodeMutation();
   const [verifyCode] = authApi.useVerifySignInCodeMutation();
@@ -28,6 +28,8 @@ export function useCodeEntry(email) {
   async function signIn(digits) {
     setError(null);
     const session = await verifyCode({email, code: digits, deviceId, language}).unwrap();
+    // The account's language wins, as the server writes its notifications in it.
+    if (session.person.language !== language) await setLanguage(session.person.language);
     await dispatch(startPersonSession(session));
   }
 

@@ -1,8 +1,10 @@
 import {useEffect} from 'react';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {api} from '../api/index.js';
 import {useServices} from '../services/index.js';
-import {connectivityChanged, selectIsOnline} from './networkSlice.js';
+import {connectivityChanged, selectIsOnline, selectIsServerReachable} from './networkSlice.js';
+
+const SERVER_RETRY_INTERVAL_MS = 30000;
 
 export const selectIsAppActive = state => state[api.reducerPath].config.focused;
 
@@ -10,6 +12,9 @@ export const selectIsAppActive = state => state[api.reducerPath].config.focused;
 export function useDeviceListeners() {
   const {dispatch, getState} = useStore();
   const {network, appState} = useServices();
+  const isServerDown = useSelector(
+    state => selectIsOnline(state) && !selectIsServerReachable(state),
+  );
 
   useEffect(() => {
     const {onOnline, onOffline} = api.internalActions;
@@ -27,4 +32,12 @@ export function useDeviceListeners() {
         dispatch(isActive ? onFocus() : onFocusLost());
     });
   }, [appState, dispatch, getState]);
+
+  // No device event announces that the server is back.
+  useEffect(() => {
+    if (!isServerDown) return undefined;
+    const refetchQueries = () => dispatch(api.internalActions.onOnline());
+    const timer = setInterval(refetchQueries, SERVER_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isServerDown, dispatch]);
 }

@@ -9,7 +9,6 @@ export function SelectField({options, ...props}) {
   // Mantine identifies options by string and reserves null for "nothing selected".
   const findOption = key => options.find(option => String(option.value) === key);
   const selectedKey = findOption(String(value)) ? String(value) : null;
-  const hasClearButton = selectProps.clearable && selectedKey !== null;
 
   return (
     <Select
@@ -25,7 +24,8 @@ export function SelectField({options, ...props}) {
       placeholder={t('common.select')}
       nothingFoundMessage={t('common.noResults')}
       clearButtonProps={{'aria-label': t('common.clear')}}
-      rightSection={hasClearButton ? undefined : <Icon name="chevron-down" />}
+      clearSectionMode={selectProps.clearable && selectedKey ? 'clear' : 'rightSection'}
+      rightSection={<Icon name="chevron-down" />}
       onFocus={event => selectProps.searchable && event.currentTarget.select()}
       {...selectProps}
     />

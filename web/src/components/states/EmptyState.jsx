@@ -19,7 +19,7 @@ export function EmptyState({
         </Text>
       )}
       {message && (
-        <Text variant={isCompact ? 'caption' : undefined} c="dimmed">
+        <Text variant={isCompact ? 'caption' : undefined} c="dimmed" style={{textWrap: 'balance'}}>
           {message}
         </Text>
       )}

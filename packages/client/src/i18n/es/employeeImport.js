@@ -7,7 +7,7 @@ export const employeeImport = {
   chooseAnotherFile: 'Elegir otro archivo',
   dropFile: 'Suelta aquí tu lista de empleados',
   fileHint:
-    'Necesita las columnas name y email, y también admite roles, employee number y manager email. Hasta {{max}} filas.',
+    'Necesita las columnas nombre y correo, y también admite rol, número de empleado y correo del responsable. Hasta {{max}} filas.',
   stats: {
     new: 'Por invitar',
     existing: 'Ya añadidos',
@@ -42,7 +42,7 @@ export const employeeImport = {
   },
   errors: {
     IMPORT_COLUMN_AMBIGUOUS: 'Más de una columna podría ser «{{column}}». Deja solo una.',
-    IMPORT_HEADER_MISSING: 'El archivo necesita una cabecera con las columnas name y email.',
+    IMPORT_HEADER_MISSING: 'El archivo necesita una cabecera con las columnas nombre y correo.',
     IMPORT_NOT_UTF8:
       'No se puede leer el archivo. Guárdalo como «CSV UTF-8» y vuelve a intentarlo.',
     IMPORT_QUOTE_UNCLOSED: 'Hay unas comillas sin cerrar en la línea {{line}}.',

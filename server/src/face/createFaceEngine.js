@@ -1,16 +1,14 @@
-import {CAMERA_TYPES} from '@portico/domain/face';
-import {computeMatchScore} from './computeMatchScore.js';
+import {CAMERA_TYPES, CAPTURE_FRAME_COUNT} from '@portico/domain/face';
+import {computeCaptureMatchScore} from './computeMatchScore.js';
 import {createFaceWorkerPool} from './createFaceWorkerPool.js';
 import {assessCapture} from './decision/assessCapture.js';
 import {selectLivenessPolicy} from './decision/selectLivenessPolicy.js';
 import {decodeTemplate, encodeTemplate} from './template.js';
 
-const MAX_FRAME_COUNT = 3;
-
 function assertCapture(frames, cameraType) {
-  if (!Array.isArray(frames) || frames.length < 1 || frames.length > MAX_FRAME_COUNT) {
+  if (!Array.isArray(frames) || frames.length < 1 || frames.length > CAPTURE_FRAME_COUNT) {
     throw new TypeError(
-      `frames must hold 1 to ${MAX_FRAME_COUNT} images, received ${frames?.length}`,
+      `frames must hold 1 to ${CAPTURE_FRAME_COUNT} images, received ${frames?.length}`,
     );
   }
   if (!CAMERA_TYPES.includes(cameraType)) {
@@ -65,7 +63,10 @@ export async function createFaceEngine({workerCount, maxQueueLength} = {}) {
       enrolment,
       isCameraApproved,
     });
-    return {...result, matchScore: embedding && computeMatchScore(embedding, enrolment.embedding)};
+    return {
+      ...result,
+      matchScore: embedding && computeCaptureMatchScore(embedding, enrolment.embedding),
+    };
   }
 
   function extractEmbedding(image, {selection = 'central'} = {}) {

@@ -6,7 +6,7 @@ import {ApiError} from '@portico/domain/errors';
 import {Piscina} from 'piscina';
 
 const MAX_DEFAULT_WORKER_COUNT = 4;
-// A full queue takes about 3 s to drain, well inside the clients' 15 s timeout.
+// A full queue takes about 5 s to drain, well inside the clients' 15 s timeout.
 const DEFAULT_QUEUE_LENGTH_PER_WORKER = 50;
 const RETRY_AFTER_SECONDS = 3;
 
@@ -27,6 +27,8 @@ export async function createFaceWorkerPool({
     minThreads: workerCount,
     maxThreads: workerCount,
   });
+  // Emitted when an idle worker fails. Without a listener it would end the process.
+  pool.on('error', error => process.emitWarning(error));
   const pendingTasks = new Set();
   let closePromise = null;
 

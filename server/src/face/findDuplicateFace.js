@@ -1,8 +1,8 @@
-import {computeMatchScore, convertCosineToMatchScore} from './computeMatchScore.js';
+import {computeCaptureMatchScore} from './computeMatchScore.js';
 import {decodeTemplate, isCompatibleTemplate} from './template.js';
 
 // Above MATCH_THRESHOLD, because a search makes one comparison per enrolled person.
-export const DUPLICATE_THRESHOLD = convertCosineToMatchScore(0.52);
+const DUPLICATE_THRESHOLD = 0.83;
 
 /**
  * Returns `{candidate, matchScore}` for the candidate most likely to be the person of `template`,
@@ -12,7 +12,10 @@ export function findDuplicateFace(template, candidates) {
   const {embedding} = decodeTemplate(template);
   const duplicates = candidates
     .filter(candidate => isCompatibleTemplate(candidate.template))
-    .map(candidate => ({candidate, matchScore: computeMatchScore(embedding, candidate.template)}))
+    .map(candidate => ({
+      candidate,
+      matchScore: computeCaptureMatchScore(embedding, candidate.template),
+    }))
     .filter(({matchScore}) => matchScore >= DUPLICATE_THRESHOLD)
     .sort((a, b) => b.matchScore - a.matchScore);
   return duplicates[0] ?? null;

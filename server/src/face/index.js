@@ -1,5 +1,4 @@
 export {computeMatchScore, MATCH_THRESHOLD} from './computeMatchScore.js';
 export {createFaceEngine} from './createFaceEngine.js';
-export {QUALITY_ISSUES} from './decision/findQualityIssue.js';
 export {findDuplicateFace} from './findDuplicateFace.js';
 export {FACE_MODEL_ID, readTemplateModelId} from './template.js';

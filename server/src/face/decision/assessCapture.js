@@ -3,8 +3,7 @@ import {averageEmbeddings, computeCosine} from '../embeddings.js';
 import {computeLivenessLogit} from './computeLivenessLogit.js';
 import {explainMissingFace, findQualityIssue} from './findQualityIssue.js';
 
-// About 1 pair of strangers in 5,000 reaches the first cosine; 1 genuine pair in 300 falls below
-// the second. Between them the capture is uncertain.
+// Between these cosines of two frames, a movement or a hand is as likely as a second person.
 const SAME_PERSON_COSINE = 0.4;
 const DIFFERENT_PEOPLE_COSINE = 0.25;
 

@@ -19,8 +19,6 @@ const QUALITY_RULES = [
   {issue: 'turned_away', isViolated: isTurnedAway},
 ];
 
-export const QUALITY_ISSUES = ['no_face', ...QUALITY_RULES.map(({issue}) => issue), 'uncertain'];
-
 /** Returns the first issue that at least `minFrameCount` of the faces have, or null. */
 export function findQualityIssue(faces, minFrameCount) {
   const violatedRule = QUALITY_RULES.find(

@@ -13,6 +13,6 @@ export const LIVENESS_SETTINGS = {
   webcam: {
     liveThreshold: -5,
     spoofThreshold: -8,
-    cueWeights: {moire: 10, sharedMotion: 14, border: 14},
+    cueWeights: {moire: 10, sharedMotion: 15, border: 10},
   },
 };

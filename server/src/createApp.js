@@ -4,6 +4,7 @@ import {pinoHttp} from 'pino-http';
 import {createAuthenticator} from './platform/http/authenticate.js';
 import {createErrorHandler} from './platform/http/errorHandler.js';
 import {applyIdempotencyKey} from './platform/http/idempotency.js';
+import {rejectMalformedBody} from './platform/http/requestInput.js';
 import {createSecurityHeaders} from './platform/http/securityHeaders.js';
 import {createWebClientRoutes} from './platform/http/webClient.js';
 import {LOG_SERIALIZERS} from './platform/logger.js';
@@ -24,7 +25,7 @@ function createApiRoutes(context) {
   router.use(
     pinoHttp({logger: context.logger, serializers: LOG_SERIALIZERS, wrapSerializers: false}),
   );
-  router.use(disableCaching, express.json({limit: MAX_JSON_BYTES}));
+  router.use(disableCaching, express.json({limit: MAX_JSON_BYTES}), rejectMalformedBody);
   router.use(createAuthenticator(context), applyIdempotencyKey);
   router.use(context.features.flatMap(feature => feature.routes ?? []));
   router.use(rejectUnknownRoute);

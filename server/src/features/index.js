@@ -34,6 +34,7 @@ import {webhooksFeature} from './webhooks/index.js';
  * - `jobs`: job definitions; see platform/jobQueue.js.
  * - `constraintErrors`: the error code for each database constraint that a request can violate.
  * - `tokenType`: `{prefix, findCaller(context, token)}` for a kind of bearer token.
+ * - `approvalSubject`: plugs a kind of request into the approvals feature.
  * - `describePerson(context, db, person)`: returns fields to add to `GET /me`.
  * - `describeSetup(context, db, orgId)`: returns fields to add to `GET /organisation/setup`.
  * - `onOrganisationCreated(context, db, organisation)`: inserts the organisation's defaults.
@@ -55,7 +56,6 @@ export const FEATURES = [
   employeeImportFeature,
   facesFeature,
   securityFeature,
-  approvalsFeature,
   leaveFeature,
   attendanceFeature,
   regularisationsFeature,
@@ -63,6 +63,8 @@ export const FEATURES = [
   visitorsFeature,
   govIdsFeature,
   visitsFeature,
+  // After its subjects, so that it reassigns only the requests that their hooks have not withdrawn.
+  approvalsFeature,
   kiosksFeature,
   gateFeature,
   overviewFeature,

@@ -59,8 +59,8 @@ export function cancelDeletion(context) {
   const {actor} = context;
   return context.transact(async db => {
     await lockPersonWithOrganisation(db, actor.id);
-    assertFound(await queries.deleteOpenRequest(db, actor.id), 'deletion request');
-    if (!actor.orgId) return;
+    const request = await queries.deleteOpenRequest(db, actor.id);
+    if (!request || !actor.orgId) return;
     await recordAuditEvent(context, db, describeDeletionCancelled(actor));
     context.realtime.publishChange(db, {topics: ['Deletions'], orgId: actor.orgId});
   });

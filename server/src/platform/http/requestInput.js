@@ -28,8 +28,13 @@ function assertWellFormed(value, depth = 0) {
   }
 }
 
-export function readBody(request, schema) {
+/** Middleware that follows each body parser. */
+export function rejectMalformedBody(request, _response, next) {
   assertWellFormed(request.body);
+  next();
+}
+
+export function readBody(request, schema) {
   return validateInput(schema, request.body);
 }
 

@@ -2,9 +2,10 @@ import {promisify} from 'node:util';
 import {ApiError} from '@portico/domain/errors';
 import {createFieldError} from '@portico/domain/validation';
 import multer from 'multer';
+import {rejectMalformedBody} from './requestInput.js';
 
 const MAX_IMAGE_BYTES = 12 * 1024 * 1024;
-const MAX_FIELD_COUNT = 20;
+const MAX_FIELD_COUNT = 50;
 const MAX_FIELD_BYTES = 8 * 1024;
 
 function translateMulterError(error, {field, maxCount, maxFileBytes}) {
@@ -30,7 +31,7 @@ export function acceptUploads({field, minCount, maxCount, maxFileBytes = MAX_IMA
   };
   const parseMultipart = promisify(multer({limits}).array(field, maxCount));
 
-  return async function parseUploads(request, response, next) {
+  async function parseUploads(request, response, next) {
     if (Number(request.get('Content-Length')) > maxBodyBytes) {
       throw new ApiError('PAYLOAD_TOO_LARGE', `body must be at most ${maxBodyBytes} bytes`);
     }
@@ -45,5 +46,7 @@ export function acceptUploads({field, minCount, maxCount, maxFileBytes = MAX_IMA
       throw createFieldError(field, 'minItems', message, {min: minCount});
     }
     next();
-  };
+  }
+
+  return [parseUploads, rejectMalformedBody];
 }

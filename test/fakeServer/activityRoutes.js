@@ -29,12 +29,7 @@ export function registerActivityRoutes(fake) {
   });
 
   fake.addRoute('GET /activities', 'employee', ({actor}) =>
-    buildSinglePage(
-      filterRecords(activities, {personId: actor.id}).map(activity => ({
-        ...describeActivity(activity),
-        thumbnail: activity.photo,
-      })),
-    ),
+    buildSinglePage(filterRecords(activities, {personId: actor.id}).map(describeActivity)),
   );
 
   fake.addRoute('GET /activities/today-count', 'employee', ({actor}) => ({

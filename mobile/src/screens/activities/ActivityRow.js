@@ -1,10 +1,12 @@
+import {useActivityThumbnail} from '@portico/client/activities';
 import {Image} from 'react-native';
 import {ListRow, Text} from '../../components/index.js';
 import {useStyles} from '../../theme/index.js';
 
 export function ActivityRow({activity, onPress}) {
   const styles = useStyles(createStyles);
-  const {title, note, stampText, offlineText, thumbnail} = activity;
+  const thumbnail = useActivityThumbnail(activity);
+  const {title, note, stampText, offlineText} = activity;
   return (
     <ListRow
       icon="clipboard-text-outline"

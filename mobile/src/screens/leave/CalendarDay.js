@@ -18,8 +18,14 @@ export function CalendarDay({day, previousDay, nextDay, onPress}) {
   const isApproved = ownLeave?.status === 'approved';
   const hasSameLeave = otherDay => Boolean(ownLeave) && otherDay?.ownLeave === ownLeave;
 
+  // The calendar's pan responder would otherwise cancel a tap that moves sideways by one pixel.
   return (
-    <Touchable accessibilityLabel={day.label} onPress={onPress} style={styles.cell}>
+    <Touchable
+      cancelable={false}
+      accessibilityLabel={day.label}
+      onPress={onPress}
+      style={styles.cell}
+    >
       <View
         style={[
           styles.marker,

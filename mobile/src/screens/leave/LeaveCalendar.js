@@ -22,7 +22,7 @@ export function LeaveCalendar({calendar}) {
           action={{label: t('common.retry'), onPress: calendar.refetch}}
         />
       )}
-      <MonthGrid month={month} days={days} onMonthChange={setMonth} onDayPress={selectDay} />
+      <MonthGrid days={days} onDayPress={selectDay} />
       <Row gap="sm" isWrapping style={styles.legend}>
         {legend.map(chip => (
           <StatusChip key={chip.tone} {...chip} />

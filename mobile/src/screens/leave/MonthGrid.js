@@ -9,19 +9,14 @@ const NO_EVENTS = [];
 // The library nests two unlabelled touchables around each day. CalendarDay is the accessible one.
 const INACCESSIBLE = {accessible: false};
 const CELL_STYLE = {minHeight: DAY_HEIGHT, padding: 0, borderTopWidth: 0, borderLeftWidth: 0};
-const BODY_STYLE = {
-  flex: 0,
-  height: 'auto',
-  borderBottomWidth: 0,
-  borderLeftWidth: 0,
-  borderRightWidth: 0,
-};
+const BODY_STYLE = {flex: 0, borderBottomWidth: 0, borderLeftWidth: 0, borderRightWidth: 0};
 
-export function MonthGrid({month, days, onMonthChange, onDayPress}) {
+export function MonthGrid({days, onDayPress}) {
+  const [firstDay] = days;
+  const weekCount = Math.ceil((firstDay.weekday - 1 + days.length) / 7);
+
   function renderDay(date) {
     const index = date.getDate() - 1;
-    // After a swipe the library draws its next month once before `days` follows.
-    if (!days[index]) return null;
     return (
       <CalendarDay
         day={days[index]}
@@ -35,15 +30,16 @@ export function MonthGrid({month, days, onMonthChange, onDayPress}) {
   return (
     <View>
       <Calendar
-        key={month}
+        // Without the key, the library draws the previous month once more with the new days.
+        key={firstDay.date}
         mode="month"
-        date={parseInstant(days[0].date).toDate()}
+        date={parseInstant(firstDay.date).toDate()}
         events={NO_EVENTS}
-        height={DAY_HEIGHT * 5}
+        height={weekCount * DAY_HEIGHT}
         weekStartsOn={1}
         showAdjacentMonths={false}
+        swipeEnabled={false}
         hideNowIndicator
-        onSwipeEnd={date => onMonthChange(parseInstant(date).format('YYYY-MM'))}
         renderHeaderForMonthView={WeekdayHeader}
         renderCustomDateForMonth={renderDay}
         bodyContainerStyle={BODY_STYLE}

@@ -15,5 +15,5 @@ export function WeekdayHeader() {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', paddingBottom: 4},
+  row: {flexDirection: 'row', paddingVertical: 4},
 });

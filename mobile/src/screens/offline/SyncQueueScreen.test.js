@@ -50,7 +50,7 @@ async function queueOverlappingDraft() {
   await fillLeaveFormOffline();
   await pressButton('Send request');
   await setOffline(false);
-  await pressButton(/1 item was refused/);
+  await pressButton(/1 item wasn’t accepted/);
 }
 
 test('tells an offline form that it will be sent later', async () => {

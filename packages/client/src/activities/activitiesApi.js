@@ -9,7 +9,7 @@ export const activitiesApi = api.injectEndpoints({
       extraOptions: {persist: true},
     }),
     getActivity: build.query({
-      query: id => ({url: `/activities/${id}`}),
+      query: ({id, photoSize}) => ({url: `/activities/${id}`, params: {photoSize}}),
     }),
     getTodayActivityCount: build.query({
       query: () => ({url: '/activities/today-count'}),

@@ -43,12 +43,12 @@ export function describeLeaveRequest(request) {
 }
 
 export function listLeaveDetailRows(request) {
-  const {from, to, typeName, reason, createdAt} = request;
+  const {typeName, reason, createdAt} = request;
   const rows = [
     {
       icon: 'calendar-range-outline',
       label: i18n.t('leave.detail.dates'),
-      value: formatLeaveDates({from, to}),
+      value: formatLeaveDates(request),
     },
     {
       icon: 'timer-outline',

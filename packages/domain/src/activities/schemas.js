@@ -1,6 +1,6 @@
 import {object} from 'yup';
 import {locationSchema} from '../geofence/index.js';
-import {nameField, textField, timestampField} from '../validation/index.js';
+import {enumField, nameField, textField, timestampField} from '../validation/index.js';
 
 export const MAX_ACTIVITY_TITLE_LENGTH = 80;
 export const MAX_ACTIVITY_NOTE_LENGTH = 500;
@@ -19,4 +19,8 @@ export const activityTextSchema = object({
 
 export const activitySchema = activityTextSchema.concat(locationSchema).shape({
   recordedOfflineAt: timestampField().nullable().default(null),
+});
+
+export const activityQuerySchema = object({
+  photoSize: enumField(['full', 'thumbnail']).default('full'),
 });

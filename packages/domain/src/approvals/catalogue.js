@@ -1,7 +1,5 @@
 export const APPROVAL_SUBJECTS = ['leave', 'regularisation', 'visit'];
 export const DECISIONS = ['approved', 'rejected'];
-/** The statuses of a leave or regularisation request. */
-export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
 
 /** The level kind that resolves to one person per request. It is also the default chain. */
 export const RELATIVE_LEVEL_KINDS = {leave: 'manager', regularisation: 'manager', visit: 'host'};

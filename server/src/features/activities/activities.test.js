@@ -21,8 +21,8 @@ function createPhotoWithMetadata() {
     .toBuffer();
 }
 
-async function readPhoto(person, activity) {
-  const {body} = await person.api.get(`/activities/${activity.id}`);
+async function readPhoto(person, activity, photoSize) {
+  const {body} = await person.api.get(`/activities/${activity.id}`, {photoSize});
   return Buffer.from(body.photo.split(',')[1], 'base64');
 }
 
@@ -145,6 +145,18 @@ describe('GET /activities/today-count', () => {
 });
 
 describe('GET /activities/:id', () => {
+  test.each([
+    ['full', 1280],
+    ['thumbnail', 200],
+  ])('returns a %s photo %i pixels wide', async (photoSize, width) => {
+    const {admin} = await createOrganisation(server);
+    const activity = await createActivity(admin, {photo: await createPhotoWithMetadata()});
+
+    const photo = await readPhoto(admin, activity, photoSize);
+
+    expect(await sharp(photo).metadata()).toMatchObject({width});
+  });
+
   test("returns 404 for a colleague's activity", async () => {
     const organisation = await createOrganisation(server);
     const activity = await createActivity(organisation.admin);

@@ -10,7 +10,7 @@ const ACTIVITY_TABLES = `
 
 export function findActivity(db, personId, activityId) {
   return db.queryRow(
-    `SELECT ${ACTIVITY_COLUMNS}, photo FROM ${ACTIVITY_TABLES}
+    `SELECT ${ACTIVITY_COLUMNS}, photo, thumbnail FROM ${ACTIVITY_TABLES}
      WHERE person_id = $1 AND activities.id = $2`,
     [personId, activityId],
   );
@@ -25,7 +25,7 @@ export function listAllActivities(db, personId) {
 
 export async function selectActivityPage(db, personId, {cursor, limit}) {
   const rows = await db.queryRows(
-    `SELECT ${ACTIVITY_COLUMNS}, thumbnail FROM ${ACTIVITY_TABLES}
+    `SELECT ${ACTIVITY_COLUMNS} FROM ${ACTIVITY_TABLES}
      WHERE person_id = $1 AND ($2::timestamptz IS NULL OR (at, sequence_number) < ($2, $3))
      ORDER BY at DESC, sequence_number DESC
      LIMIT $4`,

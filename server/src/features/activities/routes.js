@@ -1,4 +1,4 @@
-import {activitySchema} from '@portico/domain/activities';
+import {activityQuerySchema, activitySchema} from '@portico/domain/activities';
 import {pageQuerySchema} from '@portico/domain/validation';
 import {Router} from 'express';
 import {requireEmployee} from '../../platform/http/guards.js';
@@ -23,5 +23,6 @@ routes.get('/activities/today-count', requireEmployee, async (request, response)
 });
 
 routes.get('/activities/:id', requireEmployee, async (request, response) => {
-  response.json(await getActivity(request.context, readId(request)));
+  const query = readQuery(request, activityQuerySchema);
+  response.json(await getActivity(request.context, readId(request), query));
 });

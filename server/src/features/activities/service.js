@@ -46,18 +46,15 @@ export async function createActivity(context, input, upload) {
   });
 }
 
-export async function listActivities({database, actor, encryption}, query) {
+export async function listActivities({database, actor}, query) {
   const page = await queries.selectActivityPage(database, actor.id, query);
-  const items = page.items.map(row => ({
-    ...describeActivity(row),
-    thumbnail: decryptToDataUrl(encryption, row.thumbnail),
-  }));
-  return {...page, items};
+  return {...page, items: page.items.map(describeActivity)};
 }
 
-export async function getActivity({database, actor, encryption}, activityId) {
-  const row = await queries.findActivity(database, actor.id, activityId);
-  return describeActivityWithPhoto(encryption, assertFound(row, 'activity'));
+export async function getActivity({database, actor, encryption}, activityId, {photoSize}) {
+  const row = assertFound(await queries.findActivity(database, actor.id, activityId), 'activity');
+  const photo = photoSize === 'thumbnail' ? row.thumbnail : row.photo;
+  return describeActivityWithPhoto(encryption, {...row, photo});
 }
 
 /** Today is the local date at each activity's site. */

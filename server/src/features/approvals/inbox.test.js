@@ -1,11 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {createEmployee, createOrganisation} from '../../../../test/factories/accounts.js';
-import {
-  approveRequest,
-  listApprovals,
-  rejectRequest,
-  sendDecision,
-} from '../../../../test/factories/approvals.js';
+import {listApprovals, rejectRequest, sendDecision} from '../../../../test/factories/approvals.js';
 import {enrolFace} from '../../../../test/factories/face.js';
 import {
   createApprovedLeave,

@@ -10,6 +10,7 @@ export const leaveFeature = {
   approvalSubject,
   constraintErrors: {
     holidays_date_key: 'HOLIDAY_DATE_TAKEN',
+    leave_requests_overlap_exclusion: 'LEAVE_OVERLAP',
     leave_types_name_key: 'LEAVE_TYPE_NAME_TAKEN',
   },
   onOrganisationCreated: createDefaultLeaveTypes,

@@ -1,8 +1,10 @@
 import {Image, Text} from '@mantine/core';
+import {useActivityThumbnail} from '@portico/client/activities';
 import {ListRow} from '../../components/index.js';
 
 export function ActivityRow({activity, onClick}) {
-  const {title, note, stampText, offlineText, thumbnail} = activity;
+  const thumbnail = useActivityThumbnail(activity);
+  const {title, note, stampText, offlineText} = activity;
   return (
     <ListRow
       icon="clipboard-text-outline"

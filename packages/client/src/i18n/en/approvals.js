@@ -33,7 +33,7 @@ export const approvals = {
     noDecisionsMessage: 'Requests that you approve or reject are kept here.',
   },
   detail: {
-    submitted: 'Submitted',
+    submitted: 'Sent',
     approve: 'Approve',
     reject: 'Reject',
     wasApproved: 'Request approved',

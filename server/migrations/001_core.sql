@@ -181,3 +181,9 @@ CREATE TABLE socket_io_attachments (
   created_at timestamptz DEFAULT now(),
   payload bytea
 );
+
+-- One row, which identifies the APP_SECRET that this database's data is encrypted with.
+CREATE TABLE app_secret_fingerprint (
+  is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+  fingerprint bytea NOT NULL
+);

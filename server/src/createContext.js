@@ -1,4 +1,5 @@
 import {FEATURES} from './features/index.js';
+import {assertAppSecretUnchanged} from './platform/assertAppSecretUnchanged.js';
 import {createDatabase, runTransaction} from './platform/database/database.js';
 import {createPool} from './platform/database/pool.js';
 import {createEncryption} from './platform/encryption.js';
@@ -13,6 +14,8 @@ export async function createContext(adapters, {runsWorkers}) {
   const {config, logger, clock, mailer, faceEngine, idVerifier} = adapters;
   const pool = createPool(config.databaseUrl, logger, {max: POOL_SIZE});
   const encryption = createEncryption(config.appSecret);
+  const database = createDatabase(pool);
+  await assertAppSecretUnchanged(database, encryption);
   const realtime = createRealtime({databaseUrl: config.databaseUrl, logger});
   const definitions = FEATURES.flatMap(feature => feature.jobs ?? []);
   return {
@@ -26,7 +29,7 @@ export async function createContext(adapters, {runsWorkers}) {
     realtime,
     pool,
     features: FEATURES,
-    database: createDatabase(pool),
+    database,
     transact: work => runTransaction(pool, work),
     rateLimiter: createRateLimiter(pool, encryption),
     jobs: await createJobQueue({pool, logger, definitions, runsWorkers}),

@@ -1,7 +1,12 @@
-const DEFAULT_EXPIRY_DATE = '2035-06-30';
-const DEFAULT_REASONS = {verified: null, manual_review: 'name_mismatch', failed: 'expired'};
+const DEFAULTS_BY_STATUS = {
+  verified: {reason: null, expiryDate: '2035-06-30'},
+  manual_review: {reason: 'name_mismatch', expiryDate: '2035-06-30'},
+  failed: {reason: 'expired', expiryDate: '2020-06-30'},
+};
 
-function buildResult({status, reason = DEFAULT_REASONS[status], expiryDate = DEFAULT_EXPIRY_DATE}) {
+function buildResult({status, ...overrides}) {
+  const defaults = DEFAULTS_BY_STATUS[status];
+  const {reason = defaults.reason, expiryDate = defaults.expiryDate} = overrides;
   const isReadable = reason !== 'unreadable';
   return {
     status,

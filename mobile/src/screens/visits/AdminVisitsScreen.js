@@ -27,6 +27,7 @@ export function AdminVisitsScreen() {
       <SiteSelect
         accessibilityLabel={t('common.site')}
         emptyLabel={t('common.allSites')}
+        placeholder={t('common.allSites')}
         {...siteFilter}
       />
     </>

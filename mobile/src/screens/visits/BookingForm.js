@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ChoiceField,
   DiscardGuard,
-  FormError,
+  ErrorNotice,
   IconDisc,
   Notice,
   Screen,
@@ -33,7 +33,10 @@ export function BookingForm({header, organisation, visit, onChangeOrganisation})
 
   const footer = (
     <>
-      <FormError form={form} />
+      {/* The field with the error can be off screen. */}
+      <ErrorNotice
+        message={booking.hasFieldErrors ? t('visits.booking.incomplete') : form.errorText}
+      />
       {Boolean(booking.summaryText) && (
         <Text variant="label" align="center">
           {booking.summaryText}

@@ -2,6 +2,7 @@ import {useAction} from '@portico/client/forms';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {Button, ButtonRow} from '../../components/index.js';
+import {ManualCheckInButton} from '../gate/ManualCheckInButton.js';
 import {BlockButton} from './BlockButton.js';
 
 export function HostedVisitActions({visit, actions, phoneUrl, canBlock}) {
@@ -10,6 +11,7 @@ export function HostedVisitActions({visit, actions, phoneUrl, canBlock}) {
 
   return (
     <>
+      {!visit.isBlocked && <ManualCheckInButton visit={visit} />}
       <ButtonRow>
         {phoneUrl && (
           <Button

@@ -1,14 +1,15 @@
 import {useIdReview} from '@portico/client/govIds';
 import {useTranslation} from 'react-i18next';
 import {
+  Avatar,
   Card,
   ChipList,
   DateField,
   DetailRow,
   DetailSkeleton,
   FormError,
+  ListRow,
   Notice,
-  ProfileCard,
   QueryView,
   Screen,
   StackHeader,
@@ -31,13 +32,15 @@ export function IdReviewScreen({navigation, route}) {
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <>
-            <ProfileCard
-              name={review.visitorName}
-              subtitle={review.visitorCompany}
-              imageUri={review.portrait}
-            >
-              <ChipList chips={review.checkChips} justify="center" />
-            </ProfileCard>
+            <Card>
+              <ListRow
+                leading={<Avatar name={review.visitorName} imageUri={review.portrait} size={120} />}
+                title={review.visitorName}
+                subtitle={review.visitorCompany}
+                isPadded={false}
+              />
+              <ChipList chips={review.checkChips} />
+            </Card>
             {review.scans.map(scan => (
               <ScanViewer key={scan.label} {...scan} />
             ))}

@@ -1,26 +1,15 @@
-import {joinDetails} from '@portico/client/format';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, ListRow} from '../../components/index.js';
 
-export function OwnVisitCard({visit}) {
+export function OwnVisitCard({visit: {id, row, hasCard}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id} = visit;
 
   return (
     <Card>
-      <ListRow
-        icon={visit.icon}
-        tone={visit.tone}
-        title={visit.organisationName}
-        subtitle={visit.timeText}
-        caption={joinDetails(visit.hostName, visit.siteName)}
-        chip={visit.chip}
-        isPadded={false}
-        onPress={() => navigation.navigate('VisitDetail', {id})}
-      />
-      {visit.qrPayload && (
+      <ListRow {...row} isPadded={false} onPress={() => navigation.navigate('VisitDetail', {id})} />
+      {hasCard && (
         <Button
           label={t('visits.actions.showCard')}
           icon="qrcode"

@@ -1,16 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, {Line} from 'react-native-svg';
 import {BrandMark, ListRow, Row, Text} from '../../components/index.js';
 import {useStyles, useTheme} from '../../theme/index.js';
 
-// Fits a 320 pt screen with a quiet zone on each side.
-const QR_SIZE = 232;
+const MAX_QR_SIZE = 320;
+// Leaves the code a quiet zone on each side.
+const QR_SHARE_OF_WIDTH = 0.68;
 
 export function QrCard({card}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {width} = useWindowDimensions();
   const styles = useStyles(createStyles);
 
   return (
@@ -23,7 +25,10 @@ export function QrCard({card}) {
         isPadded={false}
       />
       <View accessible role="img" accessibilityLabel={t('visits.card.qrLabel')} style={styles.code}>
-        <QRCode value={card.qrPayload} size={QR_SIZE} />
+        <QRCode
+          value={card.qrPayload}
+          size={Math.min(Math.round(width * QR_SHARE_OF_WIDTH), MAX_QR_SIZE)}
+        />
       </View>
       <View>
         <Text variant="title" align="center">

@@ -5,11 +5,11 @@ import {OnboardingProgress} from './OnboardingProgress.js';
 
 export function VisitorProfileFormScreen() {
   const {t} = useTranslation();
-  const {form, title, submitLabel, warning} = useVisitorProfileForm();
+  const {form, isNew, title, submitLabel, warning} = useVisitorProfileForm();
 
   return (
     <FormScreen title={title} form={form} submitLabel={submitLabel}>
-      <OnboardingProgress step="profile" />
+      {isNew && <OnboardingProgress step="profile" />}
       <Text color="textSecondary">{t('visits.profile.message')}</Text>
       <TextField
         form={form}

@@ -48,6 +48,18 @@ export function describeVisit(visit) {
   };
 }
 
+/** A visit in its visitor's list. `row` holds the props of a list row. */
+export function describeOwnListItem(visit) {
+  const {id, qrPayload, icon, tone, chip, organisationName, timeText, hostName, siteName} =
+    describeVisit(visit);
+  const caption = joinDetails(hostName, siteName);
+  return {
+    id,
+    hasCard: Boolean(qrPayload),
+    row: {icon, tone, chip, title: organisationName, subtitle: timeText, caption},
+  };
+}
+
 export function describeHostedVisit(visit) {
   const description = describeVisit(visit);
   const isOnSite = visit.actions.canCheckOut;

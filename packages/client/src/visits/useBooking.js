@@ -52,7 +52,7 @@ export function useBooking({code, visitId}) {
     title: t(visitId ? 'visits.booking.rescheduleTitle' : 'visits.book'),
     visit,
     organisation: lookup.query.currentData,
-    lookup: visitId ? null : lookup,
-    query: visit ? lookup.query : visitQuery,
+    lookup: visitId || linkedCode === undefined ? null : lookup,
+    query: visitId && !visit ? visitQuery : lookup.query,
   };
 }

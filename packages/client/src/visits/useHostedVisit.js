@@ -19,7 +19,6 @@ export function useHostedVisit(id) {
     visit,
     phoneUrl: visit?.visitorPhone && `tel:${visit.visitorPhone.replace(/[^+\d]/g, '')}`,
     canDecide: Boolean(visit) && isAwaitingViewer(visit),
-    canCheckIn: isAdmin && visit?.status === 'approved' && !visit.isBlocked,
     canBlock: isAdmin && Boolean(visit?.visitorId),
     actions: [
       {

@@ -3,7 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePagedList} from '../api/index.js';
 import {useSearch} from '../forms/index.js';
-import {describeHostedVisit, describeVisit} from './describeVisit.js';
+import {usePerson} from '../session/index.js';
+import {describeHostedVisit, describeOwnListItem} from './describeVisit.js';
 import {visitsApi} from './visitsApi.js';
 
 const HOME_VISITOR_COUNT = 5;
@@ -29,9 +30,13 @@ function usePeriodTabs(periods, emptyTextsKey) {
 }
 
 export function useOwnVisits() {
+  const {t} = useTranslation();
+  const {hasBookedVisit} = usePerson();
   const {period, tabs, emptyState} = usePeriodTabs(['upcoming', 'past'], 'visits.empty');
-  const list = usePagedList(listOwnVisits, {period}, {mapItem: describeVisit});
-  return {tabs, list, emptyState, isUpcoming: period === 'upcoming'};
+  const list = usePagedList(listOwnVisits, {period}, {mapItem: describeOwnListItem});
+  const isUpcoming = period === 'upcoming';
+  const title = isUpcoming && hasBookedVisit ? t('visits.noUpcomingVisits') : emptyState.title;
+  return {tabs, list, isUpcoming, emptyState: {...emptyState, title}};
 }
 
 export function useHostedVisits() {

@@ -24,7 +24,7 @@ function isPhoneNumber(value) {
   return digitCount >= MIN_PHONE_DIGIT_COUNT && digitCount <= MAX_PHONE_DIGIT_COUNT;
 }
 
-export function isOrganisationCode(value) {
+function isOrganisationCode(value) {
   return value.length === ORGANISATION_CODE_LENGTH && /^[A-Za-z0-9]+$/.test(value);
 }
 

@@ -1,7 +1,7 @@
 import {getIdCheck} from '@portico/domain/govIds';
 import {getLocalDate} from '../../platform/time.js';
-import {findGovId} from './queries.js';
-import {findReview, listReviewsOfGovId} from './reviewQueries.js';
+import {findGovId, listGovIdsWithReviews} from './queries.js';
+import {listReviewsOfGovId} from './reviewQueries.js';
 
 /** A visitor's view of their own ID, or null. */
 export async function describeOwnGovId({clock}, db, personId) {
@@ -14,14 +14,22 @@ export async function describeOwnGovId({clock}, db, personId) {
   };
 }
 
-/** What the visitor's ID is worth at the visit's organisation, on the day of the visit. */
-export async function checkVisitorId({clock}, db, {orgId, visitorId, start, timeZone}) {
-  const govId = await findGovId(db, visitorId, clock.now());
-  const review = govId && (await findReview(db, orgId, govId.id, clock.now()));
-  return {
-    ...getIdCheck(govId, review, getLocalDate(start, timeZone)),
-    govIdId: govId?.id ?? null,
-    idType: govId?.idType ?? null,
-    numberMasked: govId?.numberMasked ?? null,
-  };
+/** For each visit to one organisation, what its visitor's ID is worth there on that day. */
+export async function checkVisitorIds({clock}, db, visits) {
+  const visitorIds = visits.map(visit => visit.visitorId);
+  const govIds = await listGovIdsWithReviews(db, visits[0]?.orgId, visitorIds, clock.now());
+  return visits.map(({visitorId, start, timeZone}) => {
+    const govId = govIds.find(({personId}) => personId === visitorId);
+    return {
+      ...getIdCheck(govId, govId?.review, getLocalDate(start, timeZone)),
+      govIdId: govId?.id ?? null,
+      idType: govId?.idType ?? null,
+      numberMasked: govId?.numberMasked ?? null,
+    };
+  });
+}
+
+export async function checkVisitorId(context, db, visit) {
+  const [idCheck] = await checkVisitorIds(context, db, [visit]);
+  return idCheck;
 }

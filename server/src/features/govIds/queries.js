@@ -1,12 +1,23 @@
-/** `hasScan` is false from a scan's expiry, even before the retention job deletes it. */
+// has_scan is false from a scan's expiry, even before the retention job deletes it.
+const GOV_ID_COLUMNS = `
+  id, id_type, number_masked, extracted, status, reason, submitted_at,
+  EXISTS (SELECT FROM gov_id_scans WHERE gov_id_id = gov_ids.id AND expires_at > $2) AS has_scan`;
+
 export function findGovId(db, personId, currentTime) {
-  return db.queryRow(
-    `SELECT id, id_type, number_masked, extracted, status, reason, submitted_at,
-            EXISTS (
-              SELECT FROM gov_id_scans WHERE gov_id_id = gov_ids.id AND expires_at > $2
-            ) AS has_scan
-     FROM gov_ids WHERE person_id = $1`,
-    [personId, currentTime],
+  return db.queryRow(`SELECT ${GOV_ID_COLUMNS} FROM gov_ids WHERE person_id = $1`, [
+    personId,
+    currentTime,
+  ]);
+}
+
+/** Each ID comes with the `review` of orgId, whose fields are null if there is none. */
+export function listGovIdsWithReviews(db, orgId, personIds, currentTime) {
+  return db.queryRows(
+    `SELECT ${GOV_ID_COLUMNS}, person_id,
+            json_build_object('decision', decision, 'expiryDate', expiry_date) AS review
+     FROM gov_ids LEFT JOIN gov_id_reviews ON gov_id_id = gov_ids.id AND org_id = $3
+     WHERE person_id = ANY ($1)`,
+    [personIds, currentTime, orgId],
   );
 }
 

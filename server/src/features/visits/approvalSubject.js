@@ -1,7 +1,7 @@
 import {ApiError} from '@portico/domain/errors';
 import {assertVisitApprovable, getVisitStatus} from '@portico/domain/visits';
 import {formatZonedTimestamp} from '../../platform/time.js';
-import {checkVisitorId} from '../govIds/idStatus.js';
+import {checkVisitorId, checkVisitorIds} from '../govIds/idStatus.js';
 import {deleteReviewWithoutPendingVisit} from '../govIds/reviewQueries.js';
 import {isVisitorBlocked} from '../visitors/blockQueries.js';
 import {notifyHost, notifyVisitor, publishVisitChange} from './announcements.js';
@@ -33,18 +33,15 @@ async function applyDecision(context, db, {subjectId, status, level}) {
 }
 
 async function listSummaries(context, db, visitIds) {
-  const summaries = [];
-  for (const visit of await listVisitsById(db, visitIds)) {
-    const idCheck = await checkVisitorId(context, db, visit);
-    summaries.push({
-      id: visit.id,
-      start: formatZonedTimestamp(visit.start, visit.timeZone),
-      end: formatZonedTimestamp(visit.end, visit.timeZone),
-      siteName: visit.siteName,
-      isIdVerified: idCheck.status === 'verified',
-    });
-  }
-  return summaries;
+  const visits = await listVisitsById(db, visitIds);
+  const idChecks = await checkVisitorIds(context, db, visits);
+  return visits.map(({id, start, end, siteName, timeZone}, index) => ({
+    id,
+    start: formatZonedTimestamp(start, timeZone),
+    end: formatZonedTimestamp(end, timeZone),
+    siteName,
+    isIdVerified: idChecks[index].status === 'verified',
+  }));
 }
 
 async function getDetail(context, db, visitId) {

@@ -1,11 +1,10 @@
-import {Divider, Group, Text} from '@mantine/core';
+import {Divider, Group, Input, Text} from '@mantine/core';
 import {useBookingForm} from '@portico/client/visits';
 import {MAX_PURPOSE_LENGTH} from '@portico/domain/visits';
 import {useTranslation} from 'react-i18next';
 import {Navigate} from 'react-router';
 import {
   Card,
-  ChoiceField,
   Form,
   FormError,
   IconDisc,
@@ -43,12 +42,14 @@ export function BookingForm({organisation, visit, onChangeOrganisation}) {
       <Card>
         <DatePicker picker={booking.datePicker} />
         <SlotPicker picker={booking.slotPicker} />
-        <ChoiceField
-          form={form}
-          name="durationMinutes"
-          label={t('visits.booking.duration')}
-          options={booking.durationOptions}
-        />
+        <Input.Wrapper labelElement="div" label={t('visits.booking.duration')}>
+          <OptionGrid
+            label={t('visits.booking.duration')}
+            variant="row"
+            options={booking.durationOptions}
+            {...form.getField('durationMinutes')}
+          />
+        </Input.Wrapper>
       </Card>
       <Card>
         <TextField

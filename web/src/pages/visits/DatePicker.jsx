@@ -10,7 +10,7 @@ export function DatePicker({picker}) {
       <PeriodSwitcher {...picker.pageSwitcher} />
       <OptionGrid
         label={t('common.date')}
-        variant="week"
+        variant="row"
         options={picker.options}
         value={picker.date}
         onChange={picker.selectDate}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActionButton, Card, StatusChip} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
+import {ManualCheckInButton} from '../gate/ManualCheckInButton.jsx';
 import {BlockButton} from './BlockButton.jsx';
 
 export function HostedVisitActions({visit, actions, phoneUrl, canDecide, canBlock}) {
@@ -14,6 +15,7 @@ export function HostedVisitActions({visit, actions, phoneUrl, canDecide, canBloc
           to={getPath('ApprovalDetail', {subject: 'visit', id: visit.id})}
         />
       )}
+      {!visit.isBlocked && <ManualCheckInButton visit={visit} />}
       {phoneUrl && (
         <ActionButton
           component="a"

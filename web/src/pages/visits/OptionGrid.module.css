@@ -10,8 +10,10 @@
   }
 }
 
-.grid[data-variant='week'] {
-  grid-template-columns: repeat(7, 1fr);
+.grid[data-variant='row'] {
+  grid-template-columns: none;
+  grid-auto-flow: column;
+  grid-auto-columns: minmax(max-content, 1fr);
   gap: clamp(0.125rem, 1vw - 0.1rem, 0.5rem);
 }
 
@@ -20,7 +22,7 @@
   display: grid;
   place-content: center;
   min-height: 2.75rem;
-  padding-block: 0.5rem;
+  padding: 0.5rem 0.25rem;
   border: 1px solid var(--portico-border);
   border-radius: var(--portico-radius-control);
   font: var(--portico-type-label);

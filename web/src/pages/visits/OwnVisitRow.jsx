@@ -1,30 +1,25 @@
-import {joinDetails} from '@portico/client/format';
+import {Box, Flex} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import {ActionButton, ListRow} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
 
-export function OwnVisitRow({visit}) {
+export function OwnVisitRow({visit: {id, row, hasCard}}) {
   const {t} = useTranslation();
-  const {id} = visit;
 
   return (
-    <ListRow
-      icon={visit.icon}
-      tone={visit.tone}
-      title={visit.organisationName}
-      subtitle={visit.timeText}
-      caption={joinDetails(visit.meetingText, visit.siteName)}
-      chip={visit.chip}
-      to={getPath('VisitDetail', {id})}
-    >
-      {visit.qrPayload && (
+    <Flex direction={{base: 'column', xs: 'row'}} align={{xs: 'center'}} columnGap="lg">
+      <Box flex={1} miw={0}>
+        <ListRow {...row} to={getPath('VisitDetail', {id})} />
+      </Box>
+      {hasCard && (
         <ActionButton
           variant="light"
+          mb={{base: 'md', xs: 0}}
           icon="qrcode"
           label={t('visits.actions.showCard')}
           to={getPath('VisitCard', {id})}
         />
       )}
-    </ListRow>
+    </Flex>
   );
 }

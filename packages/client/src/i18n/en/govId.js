@@ -117,7 +117,6 @@ export const govId = {
     scanLabel: 'Scan of the document, {{number}} of {{total}}',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    portraitLabel: 'Enrolled face of {{name}}',
     auditNote: 'Each view of this scan is recorded in the audit log.',
     scanNumber: 'Number on the scan',
     scanNumberHint: 'We compare it with the number that the visitor typed.',

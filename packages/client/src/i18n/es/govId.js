@@ -119,7 +119,6 @@ export const govId = {
     scanLabel: 'Imagen del documento, {{number}} de {{total}}',
     zoomIn: 'Ampliar',
     zoomOut: 'Reducir',
-    portraitLabel: 'Rostro registrado de {{name}}',
     auditNote: 'Cada consulta de esta imagen queda registrada en la auditoría.',
     scanNumber: 'Número en la imagen',
     scanNumberHint: 'Lo comparamos con el número que escribió el visitante.',

@@ -6,6 +6,7 @@ export const visits = {
   meeting: 'Cita con {{name}}',
   arrivedAt: 'Llegó a las {{time}}',
   endsNextDay: '{{time}} (día siguiente)',
+  noUpcomingVisits: 'No hay próximas visitas',
   notCheckedOut: 'Sin salida',
   periods: {upcoming: 'Próximas', present: 'En la sede', past: 'Pasadas'},
   fields: {
@@ -136,6 +137,7 @@ export const visits = {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     purposePlaceholder: 'Entrevista, entrega, reunión…',
+    incomplete: 'Revisa los campos marcados.',
     submit: 'Solicitar visita',
     requested: 'Visita solicitada',
     rescheduleTitle: 'Reprogramar visita',

@@ -1,4 +1,4 @@
-import {Drawer} from '@mantine/core';
+import {Drawer, useMatches} from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
@@ -13,6 +13,7 @@ export function BottomTabs() {
   const {t} = useTranslation();
   const {tabs} = useMenu();
   const [isDrawerOpen, drawer] = useDisclosure();
+  const isNarrow = useMatches({base: true, md: false});
 
   return (
     <nav className={classes.tabs} aria-label={t('navigation.main')}>
@@ -40,7 +41,12 @@ export function BottomTabs() {
         <Icon name="view-grid-outline" size={24} />
         {t('navigation.screens.More')}
       </button>
-      <Drawer.Root opened={isDrawerOpen} onClose={drawer.close} position="right" size="19rem">
+      <Drawer.Root
+        opened={isDrawerOpen && isNarrow}
+        onClose={drawer.close}
+        position="right"
+        size="19rem"
+      >
         <Drawer.Overlay />
         <Drawer.Content classNames={{content: classes.drawer}}>
           <Drawer.Header role="presentation" pl="xl">

@@ -8,9 +8,20 @@ export async function setLocation(page, {lat, lng, accuracyM = 10}) {
   await page.context().setGeolocation({latitude: lat, longitude: lng, accuracy: accuracyM});
 }
 
+/** The shell starts preloading pages as it appears, which can be after `networkidle`. */
+async function waitForPreloadedPages(page) {
+  await page.locator('h1').waitFor();
+  await page.locator('link[rel="modulepreload"]').evaluateAll(async links => {
+    await Promise.all(links.map(link => import(link.href)));
+  });
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('link[rel="stylesheet"]')].every(link => link.sheet),
+  );
+}
+
 export async function goOffline(page) {
-  // The shell preloads the everyday pages after it appears.
   await page.waitForLoadState('networkidle');
+  await waitForPreloadedPages(page);
   await page.context().setOffline(true);
 }
 

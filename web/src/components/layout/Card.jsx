@@ -1,9 +1,14 @@
 import {Box, Text} from '@mantine/core';
 import classes from './Card.module.css';
 
-export function Card({title, description, action, className = '', children, ...boxProps}) {
+export function Card({title, description, action, gap, className = '', children, ...boxProps}) {
   return (
-    <Box component="section" className={`${classes.card} ${className}`} {...boxProps}>
+    <Box
+      component="section"
+      className={`${classes.card} ${className}`}
+      data-gap={gap}
+      {...boxProps}
+    >
       {(title || action) && (
         <div className={classes.header}>
           <div className={classes.titles}>

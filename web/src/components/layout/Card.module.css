@@ -12,6 +12,10 @@
   text-decoration: none;
 }
 
+.card[data-gap='lg'] {
+  gap: 1rem;
+}
+
 .header {
   display: flex;
   flex-wrap: wrap;

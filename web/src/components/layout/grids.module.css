@@ -38,6 +38,12 @@
   gap: 0.75rem;
 }
 
+@media (width < 31em) {
+  .stats > :last-child:nth-child(odd) {
+    grid-column: 1 / -1;
+  }
+}
+
 @media (width < 36em) {
   .toolbar > * {
     flex-grow: 1;

@@ -53,7 +53,7 @@ export function AuditLogPage() {
 
   return (
     <Page title={t('navigation.screens.AuditLog')} subtitle={t('audit.subtitle')}>
-      <Card>
+      <Card gap="lg">
         <Toolbar>
           <SearchField
             value={search.text}

@@ -23,7 +23,7 @@ export function ExportsPage() {
         <Card title={t('dataExports.dataset')}>
           <DatasetPicker label={t('dataExports.dataset')} {...datasets} />
         </Card>
-        <Card title={t('dataExports.options')}>
+        <Card title={t('dataExports.options')} gap="lg">
           {hasDates && (
             <>
               <ChoiceField label={t('dataExports.period')} {...periods} />

@@ -60,12 +60,14 @@ test('cancels a request after a confirmation', async ({page}) => {
 });
 
 test('reopens an offline draft that the server refused', async ({page}) => {
+  await expect(page.getByText('2 pending')).toBeVisible();
   await goOffline(page);
   await fillLeaveForm(page, {from: '2027-03-16', to: '2027-03-16'});
   await pressDialogButton(page, 'Send request');
-  await page.getByRole('link', {name: '1 item waiting to sync'}).click();
-  await expect(page.getByRole('heading', {name: 'Not sent yet', level: 1})).toBeVisible();
+  await expect(page.getByText('1 item waiting to sync')).toBeVisible();
   await goOnline(page);
+  await page.getByRole('link', {name: '1 item wasn’t accepted'}).click();
+  await expect(page.getByRole('heading', {name: 'Not sent yet', level: 1})).toBeVisible();
   await expect(page.getByText('These dates overlap another of your requests.')).toBeVisible();
   await checkPage(page, 'unsent');
 

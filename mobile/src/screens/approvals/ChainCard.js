@@ -1,10 +1,8 @@
 import {describeChain} from '@portico/client/approvals';
-import {useTranslation} from 'react-i18next';
-import {Button, Card, Divider, IconDisc, Row, Text} from '../../components/index.js';
+import {Card, Divider, IconButton, IconDisc, Row, Text} from '../../components/index.js';
 import {ApprovalStep} from './ApprovalStep.js';
 
 export function ChainCard({chain, onEdit}) {
-  const {t} = useTranslation();
   const {icon, tone, title, editLabel, steps} = describeChain(chain);
   return (
     <Card>
@@ -13,11 +11,10 @@ export function ChainCard({chain, onEdit}) {
         <Text role="heading" variant="heading" isFlexible>
           {title}
         </Text>
-        <Button
-          label={t('common.edit')}
+        <IconButton
+          icon="pencil-outline"
+          color="primary"
           accessibilityLabel={editLabel}
-          variant="tonal"
-          isCompact
           onPress={onEdit}
         />
       </Row>

@@ -1,16 +1,20 @@
-import {Progress, Text} from '@mantine/core';
+import {Group, Progress, Text} from '@mantine/core';
 import {StatCard} from '../../components/index.js';
 
 export function BalanceCard({balance}) {
   const {icon, tone, name, remainingText, yearlyText, pendingText, summaryText, fraction} = balance;
   const value = (
-    <>
-      {remainingText}{' '}
-      <Text span c="dimmed">
+    <Group gap="0 0.5rem" align="baseline">
+      {remainingText}
+      <Text span variant="caption" c="dimmed" mr="auto">
         {yearlyText}
       </Text>
-      {pendingText && <Text span c="warning">{` · ${pendingText}`}</Text>}
-    </>
+      {pendingText && (
+        <Text span variant="caption" c="warning">
+          {pendingText}
+        </Text>
+      )}
+    </Group>
   );
   return (
     <StatCard icon={icon} tone={tone} label={name} value={value}>

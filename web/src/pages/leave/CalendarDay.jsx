@@ -23,7 +23,7 @@ export function CalendarDay({day, onClick}) {
       <span className={classes.number}>{day.dayNumber}</span>
       <span className={classes.entries}>
         {holiday && (
-          <span className={classes.entry} style={getToneStyle('warning')}>
+          <span className={classes.entry} style={getToneStyle('warning')} data-holiday>
             {holiday.name}
           </span>
         )}

@@ -71,6 +71,11 @@
   color: var(--tone);
 }
 
+/* A holiday is the only entry of its day, so its name has room to wrap. */
+.entry[data-holiday] {
+  white-space: normal;
+}
+
 .entry[data-status='approved'] {
   background: var(--tone);
   color: var(--portico-on-primary);

@@ -11,6 +11,7 @@ import {
   signInThroughScreens,
 } from '../test/index.js';
 import {listScreensFor, SCREENS} from './navigation/screens.js';
+import {storage} from './services/storage.js';
 
 describe('the session', () => {
   test('gives the crash reporter the id of the person', async () => {
@@ -40,6 +41,17 @@ describe('the session', () => {
 
     expect(screen.getByRole('heading', {name: 'No connection'})).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+  });
+
+  test('is not restored from a keychain item that outlived an uninstall', async () => {
+    const {server, renderAsAdmin} = await setUpOrganisation();
+    await renderAsAdmin();
+    screen.unmount();
+    await storage.clear();
+
+    await renderApp({server});
+
+    expect(screen.getByRole('button', {name: 'Get started'})).toBeOnTheScreen();
   });
 
   test('opens with the stored account after a restart without a connection', async () => {

@@ -16,6 +16,16 @@ async function createSite() {
   await pressButton('Add site');
 }
 
+async function createApprovalChain() {
+  await pressButton('Choose who approves');
+  await pressButton('Edit visit chain');
+  await pressButton('Add level');
+  await pressButton('Add approver');
+  await pressButton('Meera Nair');
+  await typeInto('Level name', 'Security');
+  await pressButton('Save chain');
+}
+
 test('acceptance check 1: a fresh install creates an organisation, a site and an approval chain', async () => {
   const {server} = await renderApp();
   await signInThroughScreens(server, 'meera@northwind.test');
@@ -26,4 +36,8 @@ test('acceptance check 1: a fresh install creates an organisation, a site and an
 
   await createSite();
   expect(screen.getByRole('button', {name: 'North Office'})).toBeOnTheScreen();
+
+  await pressButton('Back');
+  await createApprovalChain();
+  expect(screen.getByText('Level 2 · Security')).toBeOnTheScreen();
 });

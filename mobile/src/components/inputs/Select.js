@@ -33,16 +33,19 @@ export function Select({
   const {colors} = useTheme();
   const controlStyles = useStyles(createControlStyles);
   const styles = useStyles(createStyles);
-  // Dropdown writes an index into each option, and objects from the store are frozen.
-  const mutableOptions = useMemo(() => options.map(option => ({...option})), [options]);
-  const selectedOption = options.find(option => option.value === value);
+  // Dropdown mutates its options, and treats one whose valueField is null as no selection.
+  const keyedOptions = useMemo(
+    () => options.map(option => ({...option, key: String(option.value)})),
+    [options],
+  );
+  const selectedOption = keyedOptions.find(option => option.value === value);
 
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <Dropdown
-        data={mutableOptions}
+        data={keyedOptions}
         labelField="label"
-        valueField="value"
+        valueField="key"
         value={selectedOption}
         onChange={option => onChange(option.value)}
         onFocus={Keyboard.dismiss}

@@ -1,7 +1,7 @@
 import {useCodeEntry} from '@portico/client/auth';
 import {SIGN_IN_CODE_LENGTH} from '@portico/domain/accounts';
 import {useTranslation} from 'react-i18next';
-import {Button, CodeBoxes, PageIntro, Screen, StackHeader} from '../../components/index.js';
+import {Button, CodeBoxes, PageIntro, Screen, StackHeader, Text} from '../../components/index.js';
 
 // Leaves room for the spaces in a pasted code, which useCodeEntry removes.
 const MAX_PASTED_LENGTH = 32;
@@ -32,19 +32,24 @@ export function CodeScreen({navigation, route}) {
         error={entry.errorText}
         autoFocus
       />
-      <Button
-        label={entry.resendLabel}
-        variant="text"
-        icon="refresh"
-        isCompact
-        isDisabled={!entry.canResend}
-        isLoading={entry.isResending}
-        onPress={entry.resend}
-      />
+      {entry.canResend ? (
+        <Button
+          label={entry.resendLabel}
+          variant="tonal"
+          icon="refresh"
+          isCompact
+          isLoading={entry.isResending}
+          onPress={entry.resend}
+        />
+      ) : (
+        <Text color="textSecondary" align="center">
+          {entry.resendLabel}
+        </Text>
+      )}
       <Button
         label={t('auth.code.changeEmail')}
         variant="text"
-        tone="neutral"
+
         isCompact
         onPress={navigation.goBack}
       />

@@ -18,7 +18,7 @@ export function DeactivatedScreen() {
       isCentred
     >
       <PageIntro
-        illustration="security"
+        illustration="organisation"
         title={t('account.deactivated.title')}
         message={t('account.deactivated.message', {organisationName: organisation?.name})}
       />

@@ -91,13 +91,14 @@ test('keeps the code for a retry after a timeout', async () => {
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeEnabled();
 });
 
-test('disables resending during the countdown', async () => {
+test('offers no new code during the countdown', async () => {
   await renderApp();
   await requestCode();
 
   await advanceTimers(10000);
 
-  expect(screen.getByRole('button', {name: 'Send a new code in 20 s'})).toBeDisabled();
+  expect(screen.getByText('Send a new code in 20 s')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Send a new code/})).toBeNull();
 });
 
 test('sends a new code after the countdown', async () => {
@@ -110,8 +111,8 @@ test('sends a new code after the countdown', async () => {
   expect(server.listRequests('POST /auth/code')).toHaveLength(2);
 });
 
-describe('in a build without a server address', () => {
-  const services = {defaultServerUrl: ''};
+describe('in a release build without a server address', () => {
+  const services = {defaultServerUrl: '', isHttpsRequired: true};
 
   test('asks for the address before the email', async () => {
     await renderApp({services});
@@ -122,6 +123,16 @@ describe('in a build without a server address', () => {
 
     expect(screen.getByRole('heading', {name: 'Sign in or register'})).toBeOnTheScreen();
     expect(screen.getByText('https://portico.northwind.test')).toBeOnTheScreen();
+  });
+
+  test('sends nothing to an http address', async () => {
+    const {server} = await renderApp({services});
+    await pressButton('Get started');
+
+    await typeInto('Server address', 'http://portico.northwind.test');
+    await pressButton('Continue');
+
+    expect(server.listRequests('GET /health')).toHaveLength(0);
   });
 
   test('refuses an address at which no server answers', async () => {

@@ -7,6 +7,8 @@ import {
   ConfirmationSheet,
   DetailRow,
   DetailSkeleton,
+  ListCard,
+  ListRow,
   ProfileCard,
   QueryView,
   Screen,
@@ -17,7 +19,8 @@ import {
 
 export function EmployeeDetailScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {query, employee, details, access} = useEmployeeDetail(route.params.id);
+  const {query, employee, details, attendanceRow, faceResetRow, faceReset, access} =
+    useEmployeeDetail(route.params.id);
   const editAction = {
     label: t('common.edit'),
     onPress: () => navigation.navigate('EmployeeForm', {employee}),
@@ -37,6 +40,15 @@ export function EmployeeDetailScreen({navigation, route}) {
                 <DetailRow key={detail.label} {...detail} />
               ))}
             </Card>
+            <ListCard>
+              <ListRow
+                {...attendanceRow}
+                onPress={() => navigation.navigate('EmployeeAttendance', {personId: employee.id})}
+              />
+              {faceResetRow && (
+                <ListRow {...faceResetRow} onPress={() => faceReset.open(employee)} />
+              )}
+            </ListCard>
             <SectionHeader title={t('employees.access')} />
             <Card>
               <Text color="textSecondary">{access.summary}</Text>
@@ -53,6 +65,7 @@ export function EmployeeDetailScreen({navigation, route}) {
         )}
       </QueryView>
       <ConfirmationSheet confirmation={access.confirmation} />
+      <ConfirmationSheet confirmation={faceReset} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {screen, waitForElementToBeRemoved} from '@testing-library/react-native';
 import {createEmployee, createInvitation} from '../../../../test/factories/accounts.js';
 import {
+  getCurrentScreenName,
   getTopLayer,
   pressButton,
   pressByRole,
@@ -149,6 +150,15 @@ describe('an employee', () => {
 
     expect(screen.getByRole('heading', {name: 'Arjun Rao'})).toBeOnTheScreen();
     expect(screen.getByText(LONG_NAME)).toBeOnTheScreen();
+  });
+
+  test('links to their attendance', async () => {
+    await renderDirectory();
+    await pressButton('Arjun Rao');
+
+    await pressButton('Attendance');
+
+    expect(getCurrentScreenName()).toBe('EmployeeAttendance');
   });
 
   test('is not deactivated before the admin confirms', async () => {

@@ -80,7 +80,7 @@ describe('webhooks', () => {
   async function openNewWebhook() {
     await submitWebhook(WEBHOOK_URL);
     await pressButton('Done');
-    await pressButton(WEBHOOK_URL);
+    await pressButton('hr.northwind.test/portico');
   }
 
   test('refuses an address that is not a URL', async () => {

@@ -14,7 +14,7 @@ export function WebhookList() {
       renderItem={({id, url, eventsText, chip}) => (
         <ListRow
           icon="webhook"
-          title={url}
+          title={url.replace('https://', '')}
           subtitle={eventsText}
           onPress={() => navigation.navigate('WebhookDetail', {id})}
         >

@@ -16,11 +16,12 @@ async function renderExports() {
   return setup;
 }
 
-test('defaults to the attendance of this month', async () => {
+test('defaults to the attendance of this month at all sites', async () => {
   await renderExports();
 
   expect(screen.getByRole('radio', {name: 'Attendance'})).toBeChecked();
   expect(screen.getByRole('radio', {name: 'This month'})).toBeChecked();
+  expect(screen.getByText('All sites')).toBeOnTheScreen();
 });
 
 test('requests the chosen dataset, dates, site and format', async () => {

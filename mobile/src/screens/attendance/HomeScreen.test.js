@@ -47,6 +47,17 @@ test('counts the time worked while checked in', async () => {
   expect(screen.getByLabelText('Worked 6h 12m')).toBeOnTheScreen();
 });
 
+test('stops counting 16 hours after a check-in', async () => {
+  const {server, person} = await setUpEmployee();
+  await recordShift(server, person, '2027-03-01T05:00Z');
+  server.clock.setTime('2027-03-01T21:00Z');
+
+  await renderApp({server, person});
+
+  expect(await screen.findByText('Partial')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Worked 0h 00m')).toBeOnTheScreen();
+});
+
 test('shows both times after a check-out', async () => {
   const {server, person} = await setUpEmployee();
   await recordShift(server, person, '2027-03-01T22:00Z', '2027-03-02T06:00Z');

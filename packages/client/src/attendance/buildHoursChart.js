@@ -1,4 +1,4 @@
-import {formatDuration, formatWeekdayDate} from '../format/index.js';
+import {formatDuration, formatNumber, formatWeekdayDate} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 
 /** The props of a BarChart with the time worked on each day. */
@@ -12,7 +12,7 @@ export function buildHoursChart(days, getLabel) {
         key: day.date,
         label: getLabel(day),
         values: {minutes},
-        valueLabel: minutes > 0 ? formatDuration(minutes) : '',
+        valueLabel: minutes > 0 ? `${formatNumber(minutes / 60)} h` : '',
         description: `${formatWeekdayDate(day.date)}: ${formatDuration(minutes)}`,
       };
     }),

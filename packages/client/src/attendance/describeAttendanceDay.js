@@ -4,19 +4,20 @@ import {i18n} from '../i18n/index.js';
 import {formatShift, formatShiftRange} from './formatShift.js';
 import {getStatusChip} from './getStatusChip.js';
 
-function describeTimes({date, status, record, holidayName}) {
+function describeTimes({date, status, record}) {
   if (status === 'partial') return i18n.t('attendance.noCheckOut', {time: formatTime(record.inAt)});
   if (status === 'present') return formatShiftRange(record, date);
-  return status === 'absent' ? i18n.t('attendance.noCheckIn') : holidayName;
+  return status === 'absent' ? i18n.t('attendance.noCheckIn') : null;
 }
 
 /** The view model of one calendar day. `draft` holds the initial values of a correction form. */
 export function describeAttendanceDay(day) {
-  const {date, status, leaveDays} = day;
+  const {date, status, holidayName, leaveDays} = day;
   const record = day.record?.inAt ? day.record : null;
   const isInProgress = status === 'present' && !record.outAt;
   const timesText = describeTimes(day);
   const note = joinDetails(
+    holidayName,
     record?.source === 'regularised' && i18n.t('attendance.regularised'),
     leaveDays === 0.5 && i18n.t('attendance.halfDayLeave'),
   );

@@ -54,7 +54,7 @@ function describeDayDetail(day, viewer) {
     person,
     isOwn,
     canCorrect: isAdmin(viewer) && !regularisation.canRegularise,
-    caption: joinDetails(summary.siteName, day.holidayName, summary.note),
+    caption: joinDetails(summary.siteName, summary.note),
     figures: listShiftFigures(summary.shift),
     notice: getNotice(day, {...regularisation, isOwn}),
     punches: day.punches.map(punch => describePunch(punch, date)),

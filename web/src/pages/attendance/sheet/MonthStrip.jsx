@@ -11,9 +11,10 @@ export function MonthStrip({marks}) {
           key={index}
           className={classes.day}
           style={mark ? getToneStyle(mark.tone) : undefined}
-          title={mark ? `${index + 1}: ${mark.label}` : undefined}
+          title={mark?.label}
         >
-          {mark && <Icon name={mark.icon} size={10} />}
+          {index + 1}
+          {mark && <Icon name={mark.icon} size={11} />}
         </span>
       ))}
     </div>

@@ -5,11 +5,14 @@
 }
 
 .day {
-  display: grid;
-  place-items: center;
-  width: 12px;
-  height: 22px;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  width: 15px;
+  height: 30px;
   border-radius: 4px;
   background: var(--tone-tint, var(--portico-hover));
-  color: var(--tone);
+  color: var(--tone, var(--portico-text-secondary));
+  font-size: 10px;
+  line-height: 16px;
 }

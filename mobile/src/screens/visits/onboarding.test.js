@@ -6,6 +6,7 @@ import {
   createFakeServer,
   openLink,
   pressButton,
+  pressTab,
   renderApp,
   signInThroughScreens,
   typeInto,

@@ -16,6 +16,7 @@ import {
 import {getPath} from '../../routing/getPath.js';
 import {DatePicker} from './DatePicker.jsx';
 import {HostPicker} from './HostPicker.jsx';
+import {OptionGrid} from './OptionGrid.jsx';
 import {SelectionRow} from './SelectionRow.jsx';
 import {SlotPicker} from './SlotPicker.jsx';
 

@@ -20,6 +20,7 @@ function createFrame({faceBoxes = [createFaceBox()], luma = 140}) {
   return {
     width: FRAME_WIDTH,
     height: FRAME_HEIGHT,
+    orientation: 'left',
     faceBoxes,
     getPlanes: () => [{bytesPerRow: BYTES_PER_ROW, getPixelBuffer: () => lumaBytes.buffer}],
     convertFramePointToCameraPoint: ({x, y}) => ({x: x / FRAME_WIDTH, y: y / FRAME_HEIGHT}),

@@ -32,6 +32,13 @@ function convertToFrameBox(frame, {x, y, width, height}) {
   };
 }
 
+/** Swaps the axes of a sideways buffer. The result may be mirrored, which no hint depends on. */
+function convertToUprightBox(frame, box) {
+  'worklet';
+  const isSideways = frame.orientation === 'left' || frame.orientation === 'right';
+  return isSideways ? {x: box.y, y: box.x, width: box.height, height: box.width} : box;
+}
+
 /** Measures a YUV frame for the capture sequence. `faceDetector` must use `autoMode`. */
 export function observeFrame(frame, faceDetector) {
   'worklet';
@@ -43,9 +50,14 @@ export function observeFrame(frame, faceDetector) {
     width,
     height,
   };
-  const faces = faceDetector.detectFaces(frame).map(face => {
-    const box = convertToFrameBox(frame, face.bounds);
-    return {...box, lumaSamples: sampleLuma(luma, box)};
+  const measureBox = box => ({
+    ...convertToUprightBox(frame, box),
+    lumaSamples: sampleLuma(luma, box),
   });
-  return {width, height, faces, lumaSamples: sampleLuma(luma, {x: 0, y: 0, width, height})};
+  return {
+    ...measureBox({x: 0, y: 0, width, height}),
+    faces: faceDetector
+      .detectFaces(frame)
+      .map(face => measureBox(convertToFrameBox(frame, face.bounds))),
+  };
 }

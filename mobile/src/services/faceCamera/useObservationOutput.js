@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback} from 'react';
 import {CommonResolutions, useFrameOutput} from 'react-native-vision-camera';
 import {createFaceDetector} from 'react-native-vision-camera-face-detector';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -6,6 +6,14 @@ import {observeFrame} from './observeFrame.js';
 
 // Without autoMode, bounds are in the rotated image on Android and in the raw buffer on iOS.
 const DETECTOR_OPTIONS = {autoMode: true, performanceMode: 'fast', minFaceSize: 0.1};
+
+// One detector serves every capture, so a kiosk does not accumulate native detectors.
+let sharedDetector = null;
+
+function getFaceDetector() {
+  sharedDetector ??= createFaceDetector(DETECTOR_OPTIONS);
+  return sharedDetector;
+}
 
 // Frames that arrive during a detection are dropped by design; the default handler logs each one.
 function ignoreDroppedFrame() {}
@@ -15,7 +23,7 @@ function ignoreDroppedFrame() {}
  * because CameraX guarantees only one analysis stream beside the preview and the photo output.
  */
 export function useObservationOutput({onObservation, onError}) {
-  const faceDetector = useMemo(() => createFaceDetector(DETECTOR_OPTIONS), []);
+  const faceDetector = getFaceDetector();
 
   const onFrame = useCallback(
     frame => {

@@ -1,13 +1,13 @@
 import {isConnectionError} from '../api/index.js';
 
-const DEVICE_ILLUSTRATIONS = {
-  CAMERA_BUSY: 'camera',
-  CAMERA_DENIED: 'camera',
-  CAMERA_FAILED: 'camera',
-  CAMERA_INSECURE: 'security',
-  CAMERA_MISSING: 'camera',
-  FACE_TIMEOUT: 'face',
-};
+const CAMERA_CODES = [
+  'CAMERA_BUSY',
+  'CAMERA_DENIED',
+  'CAMERA_FAILED',
+  'CAMERA_INSECURE',
+  'CAMERA_MISSING',
+  'FACE_TIMEOUT',
+];
 
 /** The server refuses the account, not the frames, so another capture cannot succeed. */
 const ACCOUNT_REFUSAL_CODES = [
@@ -55,7 +55,7 @@ export function describeFailure(translators, error, {isEnrolment, offlineMessage
     code,
     status: 'failure',
     ...describeReason(translators, error),
-    illustration: DEVICE_ILLUSTRATIONS[code] ?? null,
+    illustration: CAMERA_CODES.includes(code) ? 'camera' : null,
     notice: describeRemainingTries(t, details?.remainingAttempts, isEnrolment),
     canRetry: details?.remainingAttempts !== 0 && !ACCOUNT_REFUSAL_CODES.includes(code),
   };

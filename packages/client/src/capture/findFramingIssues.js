@@ -4,12 +4,12 @@ import {FRAME_SHORT_SIDE_PIXELS} from './frameFormat.js';
 // different boxes: a hint must not hold back a frame that the server would accept.
 const MAX_SECOND_FACE_RATIO = 0.8;
 const MIN_FACE_SIZE_RATIO = 64 / FRAME_SHORT_SIDE_PIXELS;
-const MAX_FACE_SIZE_RATIO = 0.9;
+const MAX_FACE_HEIGHT_RATIO = 0.9;
 const MAX_CENTRE_OFFSET_RATIO = 0.36;
 const MIN_HIGHLIGHT_LUMA = 34;
 const MAX_MEDIAN_LUMA = 248;
 
-/** A face's centre and size in pixels. No measure here depends on the frame's rotation. */
+/** A face's centre and size in pixels. */
 export function getFacePosition({x, y, width, height}) {
   return {x: x + width / 2, y: y + height / 2, size: Math.max(width, height)};
 }
@@ -27,9 +27,8 @@ function findLightIssue(lumaSamples) {
 }
 
 function findDistanceIssue({size}, {width, height}) {
-  const sizeRatio = size / Math.min(width, height);
-  if (sizeRatio < MIN_FACE_SIZE_RATIO) return 'too_far';
-  return sizeRatio > MAX_FACE_SIZE_RATIO ? 'too_near' : null;
+  if (size / Math.min(width, height) < MIN_FACE_SIZE_RATIO) return 'too_far';
+  return size / height > MAX_FACE_HEIGHT_RATIO ? 'too_near' : null;
 }
 
 function isOffCentre({x, y}, {width, height}) {
@@ -37,7 +36,7 @@ function isOffCentre({x, y}, {width, height}) {
 }
 
 /**
- * Lists what prevents a capture, most important first. `observation` describes one preview frame:
+ * Lists what prevents a capture, most important first. `observation` describes one upright frame:
  * `{width, height, lumaSamples, faces: [{x, y, width, height, lumaSamples}]}`, in pixels, with
  * luma from 0 to 255.
  */

@@ -1,11 +1,14 @@
 import {useCallback, useEffect, useReducer, useRef} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {ClientError} from '../api/index.js';
+import {useServices} from '../services/index.js';
 import {captureReducer, createCaptureState} from './captureReducer.js';
 
-export const FACE_TIMEOUT_MS = 30_000;
+const FACE_TIMEOUT_MS = 30_000;
 // Covers the browser's permission prompt and the detector's download.
-export const CAMERA_START_TIMEOUT_MS = 60_000;
+const CAMERA_START_TIMEOUT_MS = 60_000;
+// A phone's detector reports up to 30 times a second, and each observation causes a render.
+const MIN_OBSERVATION_INTERVAL_MS = 80;
 
 /** Deletes each frame when it leaves `frames`, and the rest on unmount. Returns the tracked set. */
 function useFrameCleanup(frames, deleteFrame) {
@@ -32,13 +35,18 @@ export function useCaptureMachine({isPaused, deleteFrame}) {
   const [state, dispatch] = useReducer(captureReducer, null, () =>
     createCaptureState(createUuid()),
   );
+  const {crashReporter} = useServices();
   const cameraRef = useRef(null);
+  const lastObservationTime = useRef(0);
   const trackedFrames = useFrameCleanup(state.frames, deleteFrame);
   const isScanning = state.phase === 'scanning' && !state.isPaused;
   const hasCameraStarted = state.issues !== null;
 
   const reportObservation = useCallback(observation => {
-    dispatch({type: 'observed', observation, time: Date.now()});
+    const time = Date.now();
+    if (Math.abs(time - lastObservationTime.current) < MIN_OBSERVATION_INTERVAL_MS) return;
+    lastObservationTime.current = time;
+    dispatch({type: 'observed', observation, time});
   }, []);
   const reportCameraError = useCallback(code => {
     dispatch({type: 'cameraFailed', error: new ClientError(code)});
@@ -65,13 +73,24 @@ export function useCaptureMachine({isPaused, deleteFrame}) {
       trackedFrames.add(frame);
       return dispatch({type: 'frameTaken', frame, time: Date.now()});
     }
-    cameraRef.current.takeFrame().then(acceptFrame, () => {
-      if (!isCancelled) reportCameraError('CAMERA_FAILED');
-    });
+    function reportFailure(error) {
+      // Releasing the camera rejects a photo that is in progress.
+      if (isCancelled) return;
+      crashReporter.recordError(error);
+      reportCameraError('CAMERA_FAILED');
+    }
+    cameraRef.current.takeFrame().then(acceptFrame, reportFailure);
     return () => {
       isCancelled = true;
     };
-  }, [state.isFrameRequested, isPaused, trackedFrames, deleteFrame, reportCameraError]);
+  }, [
+    state.isFrameRequested,
+    isPaused,
+    trackedFrames,
+    deleteFrame,
+    crashReporter,
+    reportCameraError,
+  ]);
 
   /** Makes the caller responsible for the frames. Returns the function that deletes them. */
   function releaseFrames() {

@@ -35,8 +35,12 @@ function useSubmission(
     if (state.phase !== 'verifying') return undefined;
     let isCancelled = false;
     submitFrames().then(
-      result => isCancelled || handleSuccess(result),
-      error => isCancelled || handleFailure(error),
+      result => {
+        if (!isCancelled) handleSuccess(result);
+      },
+      error => {
+        if (!isCancelled) handleFailure(error);
+      },
     );
     return () => {
       isCancelled = true;

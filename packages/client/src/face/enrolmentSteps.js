@@ -56,25 +56,25 @@ const STEP_DESCRIBERS = {
     points: listPoints(t, 'face.outcomes.enrolled', CONFIRMATION_ICONS, 'success'),
   }),
   declined: (t, person) => ({
-    illustration: 'people',
+    illustration: 'approvals',
     title: t('face.outcomes.declined.title'),
     message: t(`face.outcomes.declined.${getAudience(person)}`),
   }),
   held: t => ({status: 'pending', ...translateTexts(t, 'face.outcomes.held')}),
   locked: t => ({
-    illustration: 'security',
+    status: 'failure',
     title: t('face.failureTitles.FACE_LOCKED'),
     message: t('errors.FACE_LOCKED'),
   }),
   limitReached: (t, {face}) => ({
-    illustration: 'clock',
+    status: 'pending',
     ...translateTexts(t, 'face.outcomes.limitReached', {
       max: MAX_DAILY_ENROLMENT_TRIES,
       time: formatDateTime(face.enrolmentRetryAt),
     }),
   }),
   resetRequired: t => ({
-    illustration: 'approvals',
+    illustration: 'security',
     ...translateTexts(t, 'face.outcomes.resetRequired'),
   }),
   resetRequested: t => ({status: 'pending', ...translateTexts(t, 'face.outcomes.resetRequested')}),

@@ -17,9 +17,10 @@ function useQueue({tab, endpoint, params, describeItem}) {
   function mapItem(item) {
     // Locks and reset requests are identified by their person.
     const id = item.id ?? item.personId;
+    const subject = {id, name: item.personName, attemptId: item.latestAttemptId};
     const {decisions, ...description} = describeItem(t, item);
-    const actions = decisions.map(decision => createAction(decision, id, item.personName));
-    return {id, name: item.personName, actions, ...description};
+    const actions = decisions.map(decision => createAction(decision, subject));
+    return {...subject, actions, ...description};
   }
 
   return {

@@ -10,7 +10,8 @@ export function useSecurityDecision() {
   const [decideItem] = securityApi.useDecideSecurityItemMutation();
 
   const confirmation = useConfirmation({
-    describe: ({decision, name}) => ({
+    describe: ({decision, name, attemptId}) => ({
+      attemptId,
       title: t(`security.decisions.${decision}.title`, {name}),
       message: t(`security.decisions.${decision}.message`, {name}),
       confirmLabel: t(`security.decisions.${decision}.label`),
@@ -23,13 +24,14 @@ export function useSecurityDecision() {
     successMessage: decision => t(`security.decisions.${decision}.done`),
   });
 
-  function createAction(decision, id, name) {
+  /** `attemptId` names a failed attempt to show as evidence in the confirmation. */
+  function createAction(decision, {id, name, attemptId}) {
     const label = t(`security.decisions.${decision}.label`);
     return {
       label,
       accessibleLabel: t('security.actionFor', {label, name}),
       isRefusal: REFUSALS.includes(decision),
-      run: () => confirmation.open({decision, id, name}),
+      run: () => confirmation.open({decision, id, name, attemptId}),
     };
   }
 

@@ -1,11 +1,5 @@
 import {object} from 'yup';
-import {
-  enumField,
-  nameField,
-  numberField,
-  pageQuerySchema,
-  uuidField,
-} from '../validation/index.js';
+import {enumField, nameField, numberField, pageQuerySchema} from '../validation/index.js';
 import {FACE_CONSENT_VERSION} from './limits.js';
 
 export const CAMERA_TYPES = ['phone', 'webcam'];
@@ -36,7 +30,6 @@ export const securityDecisionSchema = object({
 
 export const attemptListQuerySchema = pageQuerySchema.shape({
   outcome: enumField(FLAGGED_OUTCOMES),
-  personId: uuidField(),
 });
 
 export const duplicateListQuerySchema = pageQuerySchema.shape({

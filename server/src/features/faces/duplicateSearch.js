@@ -1,7 +1,7 @@
 import {findDuplicateFace} from '../../face/findDuplicateFace.js';
 import {selectTemplateBatch} from './queries/enrolments.js';
 
-// The event loop is blocked for one batch at a time: about 5 ms.
+// The event loop is blocked for one batch at a time: under 10 ms.
 const BATCH_SIZE = 500;
 
 /** The state of a search that has compared no template yet. */

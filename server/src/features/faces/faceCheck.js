@@ -81,6 +81,8 @@ export async function recordFaceCheck(context, db, comparison) {
   }
 
   const attempt = await recordAttempt(context, db, {...comparison, person});
+  if (attempt.outcome === 'passed') return {outcome: 'passed', error: null, attemptId: attempt.id};
+
   const remainingAttempts = await applyFailureLimit(context, db, person, orgId);
   const error = createAttemptError(attempt, remainingAttempts);
   return {outcome: attempt.outcome, error, attemptId: attempt.id};

@@ -25,15 +25,14 @@ export function countOpenItems(db, orgId) {
   );
 }
 
-export async function selectAttemptPage(db, orgId, {outcome, personId, cursor, limit}) {
+export async function selectAttemptPage(db, orgId, {outcome, cursor, limit}) {
   const rows = await db.queryRows(
     `SELECT ${ATTEMPT_FIELDS} FROM ${FLAGGED_ATTEMPTS}
        AND ($2::text IS NULL OR attempt.outcome = $2)
-       AND ($3::uuid IS NULL OR attempt.person_id = $3)
-       AND ($4::timestamptz IS NULL OR (attempt.at, attempt.sequence_number) < ($4, $5))
+       AND ($3::timestamptz IS NULL OR (attempt.at, attempt.sequence_number) < ($3, $4))
      ORDER BY attempt.at DESC, attempt.sequence_number DESC
-     LIMIT $6`,
-    [orgId, outcome, personId, ...decodeCursor(cursor, 2), limit + 1],
+     LIMIT $5`,
+    [orgId, outcome, ...decodeCursor(cursor, 2), limit + 1],
   );
   return buildPage(rows, limit, attempt => [attempt.at, attempt.sequenceNumber]);
 }
@@ -47,7 +46,12 @@ export function findAttempt(db, orgId, attemptId) {
 
 export async function selectLockPage(db, orgId, {cursor, limit}) {
   const rows = await db.queryRows(
-    `SELECT ${PERSON_FIELDS}, locked_at
+    `SELECT ${PERSON_FIELDS}, locked_at,
+            (SELECT attempt.id FROM face_attempts attempt
+             WHERE attempt.person_id = people.id AND attempt.org_id = $1
+               AND attempt.is_counted AND attempt.outcome IN ('spoof', 'mismatch')
+             ORDER BY attempt.at DESC, attempt.sequence_number DESC
+             LIMIT 1) AS latest_attempt_id
      FROM face_locks JOIN people ON people.id = person_id
      WHERE face_locks.org_id = $1
        AND ($2::timestamptz IS NULL OR (locked_at, person_id) < ($2, $3))

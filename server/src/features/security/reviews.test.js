@@ -112,6 +112,14 @@ test("returns 404 for another organisation's attempt", async () => {
   expect(getErrorOutcome(response)).toEqual([404, 'NOT_FOUND']);
 });
 
+test('lists a lock with its latest failed attempt', async () => {
+  await lockFace(server, employee);
+
+  expect(await listSecurityItems(organisation, 'locks')).toMatchObject([
+    {personId: employee.id, latestAttemptId: (await getLatestAttempt()).id},
+  ]);
+});
+
 test('lists a duplicate with both names and both portraits', async () => {
   await createDuplicateEnrolment(server, organisation);
 

@@ -7,7 +7,7 @@ export function CaptureFailure({header, failure, onRetry, onClose}) {
   const footer = failure.canRetry ? (
     <Button label={t('common.retry')} onPress={onRetry} />
   ) : (
-    onClose && <Button label={t('common.done')} onPress={onClose} />
+    onClose && <Button label={t('common.back')} onPress={onClose} />
   );
 
   return (

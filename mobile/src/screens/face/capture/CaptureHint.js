@@ -3,7 +3,7 @@ import {Column, Row, Text} from '../../../components/index.js';
 import {useAnnouncement} from '../../../hooks/useAnnouncement.js';
 import {useStyles, useTheme} from '../../../theme/index.js';
 
-export function CaptureHint({guidance: {title, message, isVerifying}, notice, style}) {
+export function CaptureHint({guidance: {title, message, isVerifying}, notice, isLarge, style}) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   // The message is left out: the photo count changes faster than it can be spoken.
@@ -13,7 +13,7 @@ export function CaptureHint({guidance: {title, message, isVerifying}, notice, st
     <Column gap="xs" style={style}>
       <Row gap="sm" justify="center">
         {isVerifying && <ActivityIndicator color={colors.success} />}
-        <Text variant="title" align="center" style={styles.title}>
+        <Text variant={isLarge ? 'display' : 'title'} align="center" style={styles.title}>
           {title}
         </Text>
       </Row>

@@ -7,6 +7,8 @@ import {CaptureChecks} from './CaptureChecks.js';
 import {CaptureHint} from './CaptureHint.js';
 import {CaptureOval} from './CaptureOval.js';
 
+const MIN_TABLET_SIDE = 600;
+
 /** Lays the oval, the hint and the checks over the camera preview in `children`. */
 export function CaptureStage({header, guidance, notice, children}) {
   const {t} = useTranslation();
@@ -15,7 +17,9 @@ export function CaptureStage({header, guidance, notice, children}) {
   const {width, height} = useWindowDimensions();
   const [bodyTop, setBodyTop] = useState(0);
   const [ovalArea, setOvalArea] = useState(null);
-  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  // A phone on its side has no room above and below the oval.
+  const isRow = width > height && !isTablet;
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
 
   return (
@@ -27,23 +31,24 @@ export function CaptureStage({header, guidance, notice, children}) {
       )}
       <View style={[sideInsets, {paddingTop: insets.top}]}>{header}</View>
       <View
-        style={[styles.body, isLandscape && styles.row, sideInsets, {paddingBottom: insets.bottom}]}
+        style={[styles.body, isRow && styles.row, sideInsets, {paddingBottom: insets.bottom}]}
         onLayout={event => setBodyTop(event.nativeEvent.layout.y)}
       >
         <CaptureHint
           guidance={guidance}
           notice={notice}
-          style={isLandscape ? styles.side : styles.top}
+          isLarge={isTablet}
+          style={isRow ? styles.side : styles.top}
         />
         <View
           accessible
           role="progressbar"
           accessibilityLabel={t('face.capture.progress')}
           accessibilityValue={{min: 0, max: 100, now: Math.round(guidance.progress * 100)}}
-          style={[styles.ovalArea, isLandscape && styles.landscapeOvalArea]}
+          style={[styles.ovalArea, isRow && styles.rowOvalArea]}
           onLayout={event => setOvalArea(event.nativeEvent.layout)}
         />
-        <CaptureChecks checks={guidance.checks} style={isLandscape ? styles.side : styles.bottom} />
+        <CaptureChecks checks={guidance.checks} style={isRow ? styles.side : styles.bottom} />
       </View>
     </View>
   );
@@ -55,7 +60,7 @@ const createStyles = ({colors, spacing}) => ({
   row: {flexDirection: 'row'},
   top: {paddingHorizontal: spacing.lg, paddingTop: spacing.lg},
   ovalArea: {flex: 1, marginHorizontal: '12%', marginVertical: spacing.lg},
-  landscapeOvalArea: {flex: 1.2, marginHorizontal: 0, marginTop: 0, marginBottom: spacing.xxl},
+  rowOvalArea: {flex: 1.2, marginHorizontal: 0, marginTop: 0, marginBottom: spacing.xxl},
   bottom: {
     minHeight: '20%',
     justifyContent: 'space-between',

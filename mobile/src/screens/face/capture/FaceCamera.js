@@ -1,5 +1,5 @@
 import {useServices} from '@portico/client/services';
-import {useCallback, useImperativeHandle} from 'react';
+import {memo, useCallback, useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera, CommonResolutions, usePhotoOutput} from 'react-native-vision-camera';
 import {takeFrameFile} from '../../../services/faceCamera/frameFiles.js';
@@ -9,8 +9,8 @@ import {useObservationOutput} from '../../../services/faceCamera/useObservationO
 const PHOTO_OPTIONS = {targetResolution: CommonResolutions.HD_4_3, containerFormat: 'jpeg'};
 const BACKGROUND_INTERRUPTION = 'video-device-not-available-in-background';
 
-/** The front camera's preview. Unmounting it releases the camera. */
-export function FaceCamera({ref, onObservation, onError}) {
+/** The front camera's preview, memoised because its parent renders for every observation. */
+export const FaceCamera = memo(function FaceCamera({ref, onObservation, onError}) {
   const {crashReporter} = useServices();
   const device = useFrontCamera(onError);
   const photoOutput = usePhotoOutput(PHOTO_OPTIONS);
@@ -43,4 +43,4 @@ export function FaceCamera({ref, onObservation, onError}) {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

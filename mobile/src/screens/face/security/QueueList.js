@@ -5,6 +5,7 @@ import {
   PagedList,
   Text,
 } from '../../../components/index.js';
+import {AttemptDetails} from './AttemptDetails.js';
 import {QueueCard} from './QueueCard.js';
 
 /** `children` go above the items. */
@@ -29,7 +30,9 @@ export function QueueList({
         emptyState={<EmptyState {...emptyState} />}
         renderItem={item => <QueueCard item={item} />}
       />
-      <ConfirmationSheet confirmation={confirmation} />
+      <ConfirmationSheet confirmation={confirmation}>
+        {confirmation.attemptId && <AttemptDetails attemptId={confirmation.attemptId} />}
+      </ConfirmationSheet>
     </>
   );
 }

@@ -26,7 +26,7 @@ const MISMATCH = {
 };
 const LISTS = {
   attempts: [SPOOF, MISMATCH],
-  locks: [{...PERSON, lockedAt: TIME}],
+  locks: [{...PERSON, lockedAt: TIME, latestAttemptId: SPOOF.id}],
   duplicates: [
     {
       ...PERSON,
@@ -58,6 +58,7 @@ async function openSecurity(tab, {isEmpty = false} = {}) {
       idReviewCount: 0,
     });
   }
+  server.stubRoute('GET /security/attempts/:id', {...SPOOF, frame: PHOTO, portrait: PHOTO});
   await renderAsAdmin('Security', {tab});
   return server;
 }
@@ -97,14 +98,21 @@ test('filters attempts by outcome', async () => {
 });
 
 test("shows an attempt's frame beside the portrait, with its scores", async () => {
-  const server = await openSecurity('attempts');
-  server.stubRoute('GET /security/attempts/:id', {...SPOOF, frame: PHOTO, portrait: PHOTO});
+  await openSecurity('attempts');
 
   await pressButton(/Arjun Rao/);
 
   expect(await screen.findByLabelText('This attempt')).toBeOnTheScreen();
   expect(screen.getByLabelText('Enrolled portrait')).toBeOnTheScreen();
   expect(screen.getByText('4% (needs 50%)')).toBeOnTheScreen();
+});
+
+test('shows the latest failed attempt before an unlock', async () => {
+  await openSecurity('locks');
+
+  await pressButton('Unlock: Arjun Rao');
+
+  expect(await screen.findByLabelText('This attempt')).toBeOnTheScreen();
 });
 
 test('says when the frame has been deleted', async () => {

@@ -1,7 +1,7 @@
 export const face = {
   title: 'Face enrolment',
   consent: {
-    title: 'Use your face to check in',
+    title: 'Check in with your face',
     outdatedTitle: 'We’ve updated how face checks work',
     message: 'Before the camera opens, here is what happens to your face data.',
     purpose: {
@@ -59,6 +59,7 @@ export const face = {
     progress: 'Capture progress',
     encrypted: 'Your face data is encrypted',
     camera: 'Camera',
+    chooseCamera: 'Choose a camera',
     cameraNumber: 'Camera {{number}}',
     step: '{{stepNumber}} of {{stepCount}}',
     takingPhoto: 'Taking photo {{number}} of {{total}}',
@@ -135,7 +136,7 @@ export const face = {
       title: 'Face enrolled',
       employee: 'You can now mark attendance with a look at the camera.',
       visitor: 'The gate will recognise you when you arrive.',
-      live: {title: 'Live photos confirmed', message: 'No picture or screen was used'},
+      live: {title: 'Live photos confirmed', message: 'All three passed the check'},
       stored: {title: 'Stored encrypted', message: 'You can withdraw in Settings'},
     },
     held: {

@@ -1,6 +1,6 @@
 export const security = {
   title: 'Security',
-  subtitle: 'Failed face checks, and what is waiting for your decision',
+  subtitle: 'Failed face checks and open decisions',
   tabs: {
     attempts: 'Attempts',
     locks: 'Locked',
@@ -66,8 +66,7 @@ export const security = {
     unlock: {
       label: 'Unlock',
       title: 'Unlock {{name}}?',
-      message:
-        'They get five new tries with the face that they enrolled. Look at their failed attempts first.',
+      message: 'They get five new tries with the face that they enrolled.',
       done: 'Unlocked',
     },
     allowDuplicate: {

@@ -58,6 +58,7 @@ export const face = {
     progress: 'Progreso de la captura',
     encrypted: 'Tus datos faciales están cifrados',
     camera: 'Cámara',
+    chooseCamera: 'Elige una cámara',
     cameraNumber: 'Cámara {{number}}',
     step: '{{stepNumber}} de {{stepCount}}',
     takingPhoto: 'Tomando la foto {{number}} de {{total}}',
@@ -141,7 +142,7 @@ export const face = {
       title: 'Rostro registrado',
       employee: 'Ya puedes marcar la asistencia con solo mirar a la cámara.',
       visitor: 'El acceso te reconocerá cuando llegues.',
-      live: {title: 'Fotos en vivo confirmadas', message: 'No se usó ninguna imagen ni pantalla'},
+      live: {title: 'Fotos en vivo confirmadas', message: 'Las tres superaron la comprobación'},
       stored: {title: 'Guardado con cifrado', message: 'Puedes retirarlo en Ajustes'},
     },
     held: {

@@ -1,6 +1,6 @@
 export const security = {
   title: 'Seguridad',
-  subtitle: 'Verificaciones fallidas y lo que espera tu decisión',
+  subtitle: 'Verificaciones fallidas y decisiones pendientes',
   tabs: {
     attempts: 'Intentos',
     locks: 'Bloqueos',
@@ -71,8 +71,7 @@ export const security = {
     unlock: {
       label: 'Desbloquear',
       title: '¿Desbloquear a {{name}}?',
-      message:
-        'Tendrá cinco intentos nuevos con el rostro que registró. Revisa antes sus intentos fallidos.',
+      message: 'Tendrá cinco intentos nuevos con el rostro que registró.',
       done: 'Bloqueo eliminado',
     },
     allowDuplicate: {

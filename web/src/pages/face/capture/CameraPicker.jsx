@@ -20,6 +20,7 @@ export function CameraPicker({deviceId, onChange}) {
   return (
     <SelectField
       aria-label={t('face.capture.camera')}
+      placeholder={t('face.capture.chooseCamera')}
       leftSection={<Icon name="webcam" />}
       options={cameras.map((camera, index) => ({
         value: camera.deviceId,

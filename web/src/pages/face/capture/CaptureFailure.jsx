@@ -13,7 +13,7 @@ export function CaptureFailure({title, failure, cameraPicker, onRetry, onClose})
   const {t} = useTranslation();
   const action = failure.canRetry
     ? {children: t('common.retry'), onClick: onRetry}
-    : {children: t('common.done'), onClick: onClose};
+    : {children: t('common.back'), onClick: onClose};
 
   return (
     <FullScreenPage

@@ -8,6 +8,7 @@ import {
   PagedList,
   PersonLabel,
 } from '../../../components/index.js';
+import {AttemptDetails} from './AttemptDetails.jsx';
 import {DecisionButtons} from './DecisionButtons.jsx';
 
 /** `children` go above the items. */
@@ -31,7 +32,9 @@ export function QueueList({
           </Group>
         )}
       />
-      <ConfirmDialog confirmation={confirmation} />
+      <ConfirmDialog confirmation={confirmation}>
+        {confirmation.attemptId && <AttemptDetails attemptId={confirmation.attemptId} />}
+      </ConfirmDialog>
     </Card>
   );
 }

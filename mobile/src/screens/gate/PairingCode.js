@@ -1,6 +1,7 @@
 import {usePairingCode} from '@portico/client/gate';
 import {useTranslation} from 'react-i18next';
-import {CopyField, Notice, Text} from '../../components/index.js';
+import {StyleSheet} from 'react-native';
+import {Card, Notice, Text} from '../../components/index.js';
 
 export function PairingCode({pairingCode, onRenew}) {
   const {t} = useTranslation();
@@ -17,10 +18,18 @@ export function PairingCode({pairingCode, onRenew}) {
   return (
     <>
       <Text color="textSecondary">{t('gate.kiosks.pairing.message')}</Text>
-      <CopyField label={t('kiosk.pairing.code')} value={codeText} isLarge />
-      <Text variant="caption" color="textSecondary">
-        {expiryText}
-      </Text>
+      <Card>
+        <Text variant="display" align="center" selectable style={styles.code}>
+          {codeText}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {expiryText}
+        </Text>
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  code: {letterSpacing: 3},
+});

@@ -1,5 +1,5 @@
 import {DENIAL_STEPS} from '@portico/domain/gate';
-import {formatRelativeDateTime, formatTemperature, getFirstName} from '../format/index.js';
+import {formatShortDate, formatTemperature, formatTime, getFirstName} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 import {CHECK_NAMES} from './describeProgress.js';
 
@@ -7,7 +7,8 @@ function getDenialMessage({reason, tempLimitC, bookedSiteName, entryStart}) {
   if (bookedSiteName) return i18n.t('kiosk.result.bookedElsewhere', {siteName: bookedSiteName});
   return i18n.t(`kiosk.result.reasons.${reason}`, {
     limit: formatTemperature(tempLimitC),
-    entryStart: entryStart && formatRelativeDateTime(entryStart),
+    time: entryStart && formatTime(entryStart),
+    date: entryStart && formatShortDate(entryStart),
   });
 }
 

@@ -5,7 +5,7 @@ import {CHECK_NAMES} from './describeProgress.js';
 export function getFaceCaptureProps({error, reportCapture, reset}) {
   return {
     title: i18n.t('kiosk.face.title'),
-    stepLabel: i18n.t('common.stepOf', {
+    stepLabel: i18n.t('kiosk.face.step', {
       step: CHECK_NAMES.indexOf('face') + 1,
       total: CHECK_NAMES.length,
     }),

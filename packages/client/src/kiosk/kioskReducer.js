@@ -1,4 +1,4 @@
-import {isPlausibleTemperature} from '@portico/domain/gate';
+import {isPlausibleTemperature, MAX_QR_PAYLOAD_LENGTH} from '@portico/domain/gate';
 
 const RECAPTURE_ERROR_CODES = ['POOR_QUALITY', 'FACE_TEMPLATE_CHANGED', 'INVALID_IMAGE'];
 
@@ -15,6 +15,11 @@ export const INITIAL_KIOSK_STATE = {
   outcome: null,
   error: null,
 };
+
+/** Makes any QR code's text valid input, so that the server logs a denial instead of a 400. */
+function sanitisePayload(text) {
+  return text.slice(0, MAX_QR_PAYLOAD_LENGTH).replace(/[^!-~]/g, '?');
+}
 
 function receiveReading(tempC) {
   if (!isPlausibleTemperature(tempC)) return {reading: null, implausibleTempC: tempC};
@@ -36,7 +41,7 @@ function getRetryStep({capture, hasRecaptured}) {
 const TRANSITIONS = {
   cardScanned: {
     steps: ['scan'],
-    apply: (_state, {qrPayload}) => ({step: 'checkingCard', qrPayload}),
+    apply: (_state, {qrPayload}) => ({step: 'checkingCard', qrPayload: sanitisePayload(qrPayload)}),
   },
   faceCaptured: {
     steps: ['face'],

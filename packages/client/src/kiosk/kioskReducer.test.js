@@ -41,6 +41,10 @@ describe('reduceKioskState', () => {
     expect(state.reading.tempC).toBe(38.1);
   });
 
+  test('replaces the characters of a binary QR code that the server would refuse', () => {
+    expect(applyEvents({...SCAN, qrPayload: 'a\0 b'}).qrPayload).toBe('a??b');
+  });
+
   test('ignores a second card during a check', () => {
     expect(applyEvents(SCAN, {...SCAN, qrPayload: 'other card'}).qrPayload).toBe('card');
   });

@@ -37,7 +37,7 @@ export function GateEventTable(tableProps) {
     <DataTable
       label={t('navigation.screens.GateLog')}
       columns={columns}
-      getRowLink={({visitId}) => visitId && getPath('HostedVisitDetail', {id: visitId})}
+      getRowLink={({visitId}) => visitId && getPath('AdminVisitDetail', {id: visitId})}
       {...tableProps}
     />
   );

@@ -42,7 +42,7 @@ export function OnSiteTable({list}) {
         label={t('navigation.screens.OnSite')}
         list={list}
         columns={columns}
-        getRowLink={({visitId}) => visitId && getPath('HostedVisitDetail', {id: visitId})}
+        getRowLink={({visitId}) => visitId && getPath('AdminVisitDetail', {id: visitId})}
         emptyState={
           <EmptyState
             illustration="site"

@@ -71,7 +71,9 @@ describe('scanning', () => {
 
     await showQrCode(visit.qrPayload);
 
-    expect(await screen.findByText('You are early. Entry opens: Today 08:50.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('You are early. Entry opens at 08:50 on 1 Mar.'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
-import {describeProgress} from '@portico/client/kiosk';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row, StatusChip} from '../../../components/index.js';
+import {Column} from '../../../components/index.js';
 import {KioskMessage} from './KioskMessage.js';
+import {KioskProgress} from './KioskProgress.js';
 import {useKioskLayout} from './useKioskLayout.js';
 
 /** A step's `visual` above its texts, or beside them in landscape. */
@@ -18,13 +18,7 @@ export function KioskStage({visual, title, message, checkName, children}) {
       >
         <KioskMessage title={title} message={message} align={isLandscape ? 'left' : 'center'} />
         {children}
-        {checkName && (
-          <Row gap="sm" justify={alignment} isWrapping>
-            {describeProgress(checkName).map(chip => (
-              <StatusChip key={chip.label} {...chip} />
-            ))}
-          </Row>
-        )}
+        {checkName && <KioskProgress checkName={checkName} />}
       </Column>
     </View>
   );

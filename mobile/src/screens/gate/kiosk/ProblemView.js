@@ -1,6 +1,7 @@
 import {describeProblem} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
-import {Button, Illustration, Row} from '../../../components/index.js';
+import {Button, Illustration} from '../../../components/index.js';
+import {KioskActions} from './KioskActions.js';
 import {KioskStage} from './KioskStage.js';
 import {useKioskLayout} from './useKioskLayout.js';
 
@@ -15,10 +16,10 @@ export function ProblemView({kiosk: {flow}}) {
       visual={<Illustration name={illustration} width={visualSize} />}
     >
       {flow.error && (
-        <Row gap="sm" justify="center" isWrapping>
+        <KioskActions>
           <Button label={t('common.retry')} icon="refresh" onPress={flow.retry} />
           <Button label={t('kiosk.startOver')} variant="outlined" onPress={flow.reset} />
-        </Row>
+        </KioskActions>
       )}
     </KioskStage>
   );

@@ -1,30 +1,33 @@
 import {useTemperaturePrompt} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
-import {Button, Icon, Row, Text} from '../../../components/index.js';
+import {Button, Icon, Text} from '../../../components/index.js';
+import {KioskActions} from './KioskActions.js';
 import {KioskDial} from './KioskDial.js';
 import {KioskStage} from './KioskStage.js';
 import {useKioskLayout} from './useKioskLayout.js';
 
 export function TemperatureView({kiosk}) {
   const {t} = useTranslation();
-  const {visualSize} = useKioskLayout();
+  const {visualSize, isTablet} = useKioskLayout();
+  // A phone needs the height for the buttons.
+  const dialSize = (isTablet ? 1 : 0.7) * visualSize;
   const {title, message, tone, readingText, canType} = useTemperaturePrompt(kiosk);
-  const readingStyle = {fontSize: 0.14 * visualSize, lineHeight: 0.2 * visualSize};
+  const readingStyle = {fontSize: 0.14 * dialSize, lineHeight: 0.2 * dialSize};
   const dial = (
-    <KioskDial size={visualSize} color={tone}>
+    <KioskDial size={dialSize} color={tone}>
       {readingText ? (
         <Text variant="display" color="onPrimary" allowFontScaling={false} style={readingStyle}>
           {readingText}
         </Text>
       ) : (
-        <Icon name="thermometer" size={0.34 * visualSize} color="onPrimary" />
+        <Icon name="thermometer" size={0.34 * dialSize} color="onPrimary" />
       )}
     </KioskDial>
   );
 
   return (
     <KioskStage checkName="temperature" title={title} message={message} visual={dial}>
-      <Row gap="sm" justify="center" isWrapping>
+      <KioskActions>
         {canType && (
           <Button
             label={t('kiosk.temperature.type')}
@@ -33,7 +36,7 @@ export function TemperatureView({kiosk}) {
           />
         )}
         <Button label={t('kiosk.startOver')} variant="outlined" onPress={kiosk.flow.reset} />
-      </Row>
+      </KioskActions>
     </KioskStage>
   );
 }

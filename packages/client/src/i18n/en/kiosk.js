@@ -24,7 +24,7 @@ export const kiosk = {
     checkingEntry: 'Checking your entry',
     message: 'This takes only a moment.',
   },
-  face: {title: 'Face check'},
+  face: {title: 'Face check', step: '{{step}} of {{total}}'},
   temperature: {
     title: 'Temperature check',
     waiting: 'Stay still while your temperature is taken.',
@@ -49,7 +49,7 @@ export const kiosk = {
       invalid_qr: 'This QR card isn’t valid. If your visit has changed, open its new card.',
       wrong_site: 'This QR card is for another site.',
       not_approved: 'This visit isn’t approved, or it was cancelled. Please contact your host.',
-      too_early: 'You are early. Entry opens: {{entryStart}}.',
+      too_early: 'You are early. Entry opens at {{time}} on {{date}}.',
       expired: 'This visit has ended. Please book a new one.',
       blocked: 'We can’t let you in at this time. Please speak to the guard.',
       face_locked: 'Your face check is locked after too many tries. Please speak to the guard.',

@@ -25,7 +25,7 @@ export const kiosk = {
     checkingEntry: 'Comprobando tu entrada',
     message: 'Solo tardará un momento.',
   },
-  face: {title: 'Verificación facial'},
+  face: {title: 'Verificación facial', step: '{{step}} de {{total}}'},
   temperature: {
     title: 'Control de temperatura',
     waiting: 'No te muevas mientras se mide tu temperatura.',
@@ -50,7 +50,7 @@ export const kiosk = {
       invalid_qr: 'Esta tarjeta QR no es válida. Si tu visita ha cambiado, abre la tarjeta nueva.',
       wrong_site: 'Esta tarjeta QR es de otra sede.',
       not_approved: 'Esta visita no está aprobada o se canceló. Contacta con tu anfitrión.',
-      too_early: 'Llegas pronto. La entrada se abre: {{entryStart}}.',
+      too_early: 'Llegas pronto. Puedes entrar desde las {{time}} del {{date}}.',
       expired: 'Esta visita ya ha terminado. Reserva una nueva.',
       blocked: 'No podemos dejarte pasar en este momento. Habla con el personal de seguridad.',
       face_locked:

@@ -26,7 +26,7 @@
   gap: 0.75rem;
   min-height: 2.75rem;
   font: var(--portico-type-heading);
-  font-size: clamp(1rem, 2.2vmin, 1.25rem);
+  font-size: clamp(0.875rem, 2.2vmin, 1.25rem);
 }
 
 .title {

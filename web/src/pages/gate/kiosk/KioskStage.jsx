@@ -1,6 +1,5 @@
-import {describeProgress} from '@portico/client/kiosk';
-import {StatusChip} from '../../../components/index.js';
 import {KioskMessage} from './KioskMessage.jsx';
+import {KioskProgress} from './KioskProgress.jsx';
 import classes from './KioskStage.module.css';
 
 /** A step's `visual` above its texts, or beside them in landscape. */
@@ -10,14 +9,8 @@ export function KioskStage({visual, title, message, checkName, children}) {
       <div className={classes.visual}>{visual}</div>
       <div className={classes.texts}>
         <KioskMessage title={title} message={message} />
-        {children && <div className={classes.row}>{children}</div>}
-        {checkName && (
-          <div className={classes.row}>
-            {describeProgress(checkName).map(chip => (
-              <StatusChip key={chip.label} {...chip} />
-            ))}
-          </div>
-        )}
+        {children && <div className={classes.actions}>{children}</div>}
+        {checkName && <KioskProgress checkName={checkName} />}
       </div>
     </div>
   );

@@ -21,11 +21,12 @@
 .texts {
   display: flex;
   flex-direction: column;
+  align-items: center;
   gap: clamp(1rem, 3vmin, 1.75rem);
   width: min(100%, 40rem);
 }
 
-.row {
+.actions {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
@@ -38,7 +39,11 @@
     text-align: start;
   }
 
-  .row {
+  .texts {
+    align-items: start;
+  }
+
+  .actions {
     justify-content: start;
   }
 }

@@ -18,17 +18,6 @@ function pressMarkAttendance(page) {
   return page.getByRole('link', {name: 'Mark Attendance'}).click();
 }
 
-/** A busy machine reaches `networkidle` before the shell has begun to preload its pages. */
-async function waitForPreloadedPages(page) {
-  await expect(page.locator('link[href*="MarkAttendancePage"]').first()).toBeAttached();
-  await page.locator('link[rel="modulepreload"]').evaluateAll(async links => {
-    await Promise.all(links.map(link => import(link.href)));
-  });
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll('link[rel="stylesheet"]')].every(link => link.sheet),
-  );
-}
-
 async function getTodayRecord() {
   return (await getAttendanceDay(employee, '2027-03-01')).record;
 }
@@ -83,7 +72,6 @@ test('acceptance check 5: 2 km from every site shows Outside site area', async (
 test('acceptance check 12: offline shows the no-connection message and records nothing', async ({
   page,
 }) => {
-  await waitForPreloadedPages(page);
   await goOffline(page);
 
   await pressMarkAttendance(page);

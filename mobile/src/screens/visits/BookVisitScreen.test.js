@@ -81,6 +81,24 @@ test('says when no host has the name', async () => {
   expect(await screen.findByText(/^Nobody by that name/)).toBeOnTheScreen();
 });
 
+test('says when the day has no times left', async () => {
+  const {server, organisation} = await renderCodeStep();
+  server.clock.setTime('2027-03-01T23:45:00Z');
+
+  await submitCode(organisation.code);
+
+  expect(await screen.findByText(/^No times are left on this day/)).toBeOnTheScreen();
+});
+
+test('offers a retry when the times do not load', async () => {
+  const {server, organisation} = await renderCodeStep();
+  server.stubRoute('GET /booking/slots', NETWORK_ERROR);
+
+  await submitCode(organisation.code);
+
+  expect(await screen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+});
+
 test('says when no organisation has the code', async () => {
   await renderCodeStep();
 

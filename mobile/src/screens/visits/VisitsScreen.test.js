@@ -7,6 +7,7 @@ import {enrolFace} from '../../../../test/factories/face.js';
 import {checkAtGate} from '../../../../test/factories/gate.js';
 import {createGateScenario} from '../../../../test/factories/gateScenario.js';
 import {
+  blockVisitor,
   bookVisit,
   cancelVisit,
   createApprovedVisit,
@@ -97,6 +98,16 @@ describe('a visit', () => {
     await renderVisitScreen(scenario, 'VisitDetail');
 
     expect(await screen.findByRole('button', {name: 'Scan my ID'})).toBeOnTheScreen();
+  });
+
+  test('tells a blocked visitor only to contact the host', async () => {
+    const scenario = await createScenario();
+    await blockVisitor(scenario.organisation, scenario.visitor);
+
+    await renderVisitScreen(scenario, 'VisitDetail');
+
+    expect(await screen.findByText('Contact your host before you travel.')).toBeOnTheScreen();
+    expect(screen.queryByText(/block|show your QR card/i)).not.toBeOnTheScreen();
   });
 
   test('shows why it was rejected', async () => {

@@ -13,10 +13,20 @@ function getStateMessage(visit) {
   });
 }
 
-function describeNotice({status, idCheck, isEntryAvailable, organisationName}) {
-  if (isVisitOpen(status) && !isEntryAvailable) {
-    return {tone: 'warning', message: i18n.t('visits.own.entryUnavailable'), needsId: false};
+function describeHeadline(visit) {
+  if (isVisitOpen(visit.status) && !visit.isEntryAvailable) {
+    return {
+      icon: 'information-outline',
+      tone: 'warning',
+      title: i18n.t('visits.own.entryUnavailable.title'),
+      message: i18n.t('visits.own.entryUnavailable.message'),
+    };
   }
+  const title = i18n.t(`visits.states.${getVisitState(visit)}.title`);
+  return {title, message: getStateMessage(visit)};
+}
+
+function describeIdNotice({status, idCheck, organisationName}) {
   if (status !== 'pending' || idCheck.status === 'verified') return null;
   const needsId = idCheck.status !== 'manual_review';
   const message = i18n.t(`visits.own.idNotices.${idCheck.status}`, {organisationName});
@@ -27,9 +37,8 @@ function describeOwnVisit(visit) {
   const remainingCount = MAX_RESCHEDULE_COUNT - visit.rescheduleCount;
   return {
     ...describeVisit(visit),
-    title: i18n.t(`visits.states.${getVisitState(visit)}.title`),
-    message: getStateMessage(visit),
-    notice: describeNotice(visit),
+    ...describeHeadline(visit),
+    notice: describeIdNotice(visit),
     details: listVisitDetails(visit),
     isAwaitingArrival: ['pending', 'approved'].includes(visit.status),
     canBookAgain: !isVisitOpen(visit.status) && visit.isEntryAvailable,

@@ -160,8 +160,10 @@ export const visits = {
   own: {
     reschedulesLeft_one: 'You can reschedule once more.',
     reschedulesLeft_other: 'You can reschedule up to {{count}} times.',
-    entryUnavailable:
-      'Entry isn’t available for this visit at the moment. Contact your host before you travel.',
+    entryUnavailable: {
+      title: 'Entry isn’t available at the moment',
+      message: 'Contact your host before you travel.',
+    },
     cardRevoked:
       'Your face, name or ID changed after you came in, so your QR card can’t be used again.',
     idNotices: {

@@ -163,8 +163,10 @@ export const visits = {
   own: {
     reschedulesLeft_one: 'Puedes reprogramarla una vez más.',
     reschedulesLeft_other: 'Puedes reprogramarla hasta {{count}} veces.',
-    entryUnavailable:
-      'Ahora mismo la entrada no está disponible para esta visita. Habla con tu anfitrión antes de ir.',
+    entryUnavailable: {
+      title: 'La entrada no está disponible ahora',
+      message: 'Habla con tu anfitrión antes de ir.',
+    },
     cardRevoked:
       'Tu rostro, tu nombre o tu documento cambió después de entrar, así que tu tarjeta QR ya no sirve.',
     idNotices: {

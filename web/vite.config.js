@@ -16,6 +16,21 @@ export default defineConfig({
     mainFields: ['browser', 'module', 'main'],
     dedupe: ['react', 'react-dom'],
   },
-  // The content security policy allows no data: URL for fonts.
-  build: {assetsInlineLimit: 0},
+  build: {
+    // The content security policy allows no data: URL for fonts.
+    assetsInlineLimit: 0,
+    // A browser test limits the gzipped size before sign-in.
+    chunkSizeWarningLimit: 750,
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          // Without these, sign-in takes some 30 small files, which compress badly.
+          groups: [
+            {name: 'app', tags: ['$initial'], priority: 1},
+            {name: 'signInPage', test: /SignInPage\.jsx$/},
+          ],
+        },
+      },
+    },
+  },
 });

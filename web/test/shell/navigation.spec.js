@@ -26,9 +26,9 @@ test('reaches an admin page through the drawer at 360 px', async ({page, signIn}
   await page.setViewportSize({width: 360, height: 720});
   await signIn(organisation.admin, '/settings');
   await page.getByRole('button', {name: 'More'}).click();
-  await page.getByRole('button', {name: 'Configuration'}).click();
   await checkPage(page, 'drawer');
 
+  await page.getByRole('button', {name: 'Configuration'}).click();
   await page.getByRole('link', {name: 'Sites'}).click();
 
   await expect(page.getByRole('heading', {name: 'Sites'})).toBeVisible();
@@ -77,4 +77,17 @@ test('stays signed in when the server is unreachable at start', async ({page, si
   await page.getByRole('button', {name: 'Try again'}).click();
 
   await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+});
+
+test('offers a way back when a page fails to load', async ({browser}) => {
+  // Not the `page` fixture, which fails on the error that React logs.
+  const page = await browser.newPage();
+  await page.route('/assets/KioskPairingPage*', route => route.abort());
+  await page.goto('/kiosk/pair');
+  await expect(page.getByRole('heading', {name: 'Something went wrong'})).toBeVisible();
+
+  await page.getByRole('button', {name: 'Back to start'}).click();
+
+  await expect(page.getByRole('button', {name: 'Send code'})).toBeVisible();
+  await page.close();
 });

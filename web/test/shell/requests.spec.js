@@ -41,6 +41,8 @@ test.describe('in Spanish, whose texts are the longer', () => {
     await expect(page.getByRole('button', {name: 'Enviar código'})).toBeVisible();
 
     const sizes = (await Promise.all(scripts)).map(script => gzipSync(script).length);
-    expect(sizes.reduce((total, size) => total + size)).toBeLessThan(MAX_SIGN_IN_SCRIPT_BYTES);
+    const totalBytes = sizes.reduce((total, size) => total + size);
+    console.log(`JavaScript before sign-in: ${totalBytes} bytes gzipped`);
+    expect(totalBytes).toBeLessThan(MAX_SIGN_IN_SCRIPT_BYTES);
   });
 });

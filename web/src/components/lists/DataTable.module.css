@@ -90,6 +90,17 @@
     max-width: 100%;
   }
 
+  /* A button with a label has no room beside the title. */
+  .actionsCell:has(:global(.mantine-Button-root)) {
+    order: 1;
+    width: 100%;
+    margin-top: 0.25rem;
+  }
+
+  .actionsCell :global(.mantine-Button-root) {
+    flex-grow: 1;
+  }
+
   .valueCell {
     display: flex;
     align-items: baseline;

@@ -3,6 +3,7 @@
 }
 
 .list {
+  position: relative;
   flex-wrap: nowrap;
   overflow-x: auto;
   box-shadow: inset 0 -1px var(--portico-border);

@@ -59,6 +59,7 @@ function buildBundle(platform) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     ...process.argv.slice(2),

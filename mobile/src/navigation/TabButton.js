@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge, Icon, Text, Touchable} from '../components/index.js';
 
 // Five Spanish labels fit a 360 pt screen up to this scale.
-const MAX_LABEL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.05;
 
 const useNoBadgeCount = () => 0;
 

@@ -20,6 +20,7 @@ export function ConfirmSheet({
   const {t} = useTranslation();
   const buttons = (
     <>
+      <ErrorNotice message={errorText} />
       <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={onConfirm} />
       <Button
         label={cancelLabel ?? t('mobile.goBack')}
@@ -34,7 +35,6 @@ export function ConfirmSheet({
     <BottomSheet isOpen={isOpen} onClose={onClose} title={title} footer={buttons}>
       {Boolean(message) && <Text color="textSecondary">{message}</Text>}
       {children}
-      <ErrorNotice message={errorText} />
     </BottomSheet>
   );
 }

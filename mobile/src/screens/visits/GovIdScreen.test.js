@@ -50,6 +50,14 @@ test('a national ID card needs both sides', async () => {
   expect(server.listRequests('POST /me/gov-id')).toEqual([]);
 });
 
+test('an unsent scan is only in the cache directory, which is not backed up', async () => {
+  await renderIdForm();
+
+  await pressButton('Scan: Photo page');
+
+  expect([...deviceState.files.keys()]).toEqual([expect.stringMatching(/^\/cache\//)]);
+});
+
 test('no scan stays on the phone after a retake and the check', async () => {
   await renderIdForm();
 

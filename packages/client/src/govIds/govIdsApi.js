@@ -1,6 +1,9 @@
 import {api, definePagedQuery} from '../api/index.js';
 import {selectPerson, setPerson} from '../session/index.js';
 
+// A phone's document scanner returns several megabytes per side.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 /** Updates the person at once, so that the status screen never shows the previous ID. */
 async function storeReturnedGovId(_form, {dispatch, getState, queryFulfilled}) {
   // The mutation's caller handles its failure.
@@ -11,7 +14,7 @@ async function storeReturnedGovId(_form, {dispatch, getState, queryFulfilled}) {
 export const govIdsApi = api.injectEndpoints({
   endpoints: build => ({
     submitGovId: build.mutation({
-      query: form => ({url: '/me/gov-id', method: 'POST', form}),
+      query: form => ({url: '/me/gov-id', method: 'POST', form, timeoutMs: UPLOAD_TIMEOUT_MS}),
       onQueryStarted: storeReturnedGovId,
       invalidatesTags: ['Visits'],
     }),

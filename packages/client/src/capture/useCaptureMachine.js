@@ -65,6 +65,7 @@ export function useCaptureMachine({isPaused, deleteFrame}) {
     return () => clearTimeout(timer);
   }, [isScanning, hasCameraStarted, reportCameraError]);
 
+  // It depends on frames too: one render can both end a request and start the next.
   useEffect(() => {
     if (!state.isFrameRequested || isPaused) return undefined;
     let isCancelled = false;
@@ -85,6 +86,7 @@ export function useCaptureMachine({isPaused, deleteFrame}) {
     };
   }, [
     state.isFrameRequested,
+    state.frames,
     isPaused,
     trackedFrames,
     deleteFrame,

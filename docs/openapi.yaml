@@ -179,6 +179,7 @@ paths:
   /employees/{id}/reactivate:
     post:
       summary: Restore an employee's access
+      description: Answers 403 for an employee who has the admin role.
       security: [{apiKey: ['employees:write']}]
       parameters: [$ref: '#/components/parameters/Id']
       responses:

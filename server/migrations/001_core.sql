@@ -67,6 +67,16 @@ CREATE INDEX people_search_index ON people USING gin (search_text gin_trgm_ops);
 CREATE INDEX people_manager_index ON people (manager_id, sort_name, id);
 CREATE INDEX people_admin_index ON people (org_id) WHERE active AND 'admin' = ANY (roles);
 
+-- The deactivations that have ended. people.deactivated_at holds the current one.
+CREATE TABLE inactive_periods (
+  org_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,
+  person_id uuid NOT NULL,
+  deactivated_at timestamptz NOT NULL,
+  reactivated_at timestamptz NOT NULL,
+  FOREIGN KEY (org_id, person_id) REFERENCES people (org_id, id) ON DELETE CASCADE
+);
+CREATE INDEX inactive_periods_person_index ON inactive_periods (org_id, person_id);
+
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
   code_hash bytea NOT NULL,

@@ -22,6 +22,15 @@ CREATE TABLE holidays (
   CONSTRAINT holidays_date_key UNIQUE (org_id, date)
 );
 
+-- A row covers the dates after the previous row's last_date. organisations.working_days covers
+-- those after the last row.
+CREATE TABLE past_working_weeks (
+  org_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,
+  last_date date NOT NULL,
+  working_days smallint[] NOT NULL,
+  PRIMARY KEY (org_id, last_date)
+);
+
 CREATE TABLE leave_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,

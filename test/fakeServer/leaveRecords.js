@@ -11,7 +11,7 @@ import {filterRecords, getRecord} from './records.js';
 
 export function getWorkCalendar(fake, orgId, range) {
   const {workingDays} = getRecord(fake.state.organisations, {id: orgId});
-  return {workingDays, holidays: listHolidays(fake, orgId, range)};
+  return {workingDays, pastWorkingWeeks: [], holidays: listHolidays(fake, orgId, range)};
 }
 
 export function getWorkingDates(fake, request) {

@@ -22,12 +22,12 @@ function getEmptyText({isWorkingDay: isWorking, holiday, ownLeave, teamLeave}) {
 
 /** One entry per date of `month`. Leave shows only on the working days that it covers. */
 export function buildCalendarDays(month, today, calendar = EMPTY_CALENDAR) {
-  const {workingDays, holidays, ownLeave, teamLeave} = calendar;
+  const {holidays, ownLeave, teamLeave} = calendar;
   const {from, to} = getMonthRange(month);
   const holidayDates = holidays.map(holiday => holiday.date);
 
   return listDates(from, to).map((date, index) => {
-    const isWorking = isWorkingDay(date, {workingDays, holidayDates});
+    const isWorking = isWorkingDay(date, {...calendar, holidayDates});
     const coversDate = leave => isWorking && doRangesOverlap(leave, {from: date, to: date});
     const day = {
       date,

@@ -17,6 +17,7 @@ export function previewLeave({typeId, from, to, halfDay}, yearBalances) {
     {from, to},
     {
       workingDays: yearBalances[0].workingDays,
+      pastWorkingWeeks: yearBalances[0].pastWorkingWeeks,
       holidayDates: yearBalances.flatMap(({holidays}) => holidays.map(holiday => holiday.date)),
     },
   );

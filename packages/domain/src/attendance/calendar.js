@@ -7,20 +7,26 @@ export function addCalendarDays(date, dayCount) {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 
+function isEmployedOn(date, {joinedOn, leftOn, inactivePeriods = []}) {
+  if (date < joinedOn || (leftOn && date >= leftOn)) return false;
+  return !inactivePeriods.some(period => period.leftOn <= date && date < period.returnedOn);
+}
+
 function getDayStatus({date, record, holidayName, leaveDays}, calendar) {
-  const {workingDates, today, joinedOn, leftOn} = calendar;
+  const {workingDates, today} = calendar;
   if (record?.inAt) return record.status;
   if (holidayName) return 'holiday';
   if (leaveDays > 0) return 'leave';
   if (!workingDates.includes(date)) return 'day_off';
-  if (date < joinedOn || date > today || (leftOn && date >= leftOn)) return 'none';
+  if (date > today || !isEmployedOn(date, calendar)) return 'none';
   return date === today ? 'not_in' : 'absent';
 }
 
 /**
  * One person's day as `{date, status, record, holidayName, leaveDays}`. `status` is present,
  * partial, absent, leave, holiday, day_off, not_in (today), or none (in the future or outside the
- * employment). `calendar` is `{records, leaveDays, holidays, workingDates, today, joinedOn, leftOn}`.
+ * employment). `calendar` is `{records, leaveDays, holidays, workingDates, today, joinedOn, leftOn,
+ * inactivePeriods: [{leftOn, returnedOn}]}`.
  */
 export function describeDay(date, calendar) {
   const findByDate = rows => rows.find(row => row.date === date) ?? null;

@@ -31,10 +31,19 @@ export function doRangesOverlap(first, second) {
   return first.from <= second.to && second.from <= first.to;
 }
 
-/** `workingDays` holds ISO weekdays: 1 is Monday, 7 is Sunday. */
-export function isWorkingDay(date, {workingDays, holidayDates}) {
+function getWorkingDaysOn(date, {workingDays, pastWorkingWeeks = []}) {
+  return pastWorkingWeeks.find(week => date <= week.lastDate)?.workingDays ?? workingDays;
+}
+
+/**
+ * `calendar` is `{workingDays, pastWorkingWeeks, holidayDates}`. `workingDays` holds ISO weekdays:
+ * 1 is Monday, 7 is Sunday. `pastWorkingWeeks` is `[{lastDate, workingDays}]`, oldest first.
+ */
+export function isWorkingDay(date, calendar) {
   const weekday = moment.utc(date, DATE_FORMAT).isoWeekday();
-  return workingDays.includes(weekday) && !holidayDates.includes(date);
+  return (
+    getWorkingDaysOn(date, calendar).includes(weekday) && !calendar.holidayDates.includes(date)
+  );
 }
 
 export function listWorkingDates({from, to}, calendar) {

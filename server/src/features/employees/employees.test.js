@@ -32,6 +32,17 @@ describe('GET /employees', () => {
 });
 
 describe('PUT /employees/:id', () => {
+  test('is announced to a manager who loses the report', async () => {
+    const organisation = await createOrganisation(server);
+    const manager = await createEmployee(server, organisation);
+    const {id, name} = await createEmployee(server, organisation, {managerId: manager.id});
+    const topics = waitForEvent(await connectTestSocket(server, manager.token), 'dataChanged');
+
+    await organisation.admin.api.put(`/employees/${id}`, {name, managerId: null});
+
+    expect(await topics).toEqual(['Me', 'Employees']);
+  });
+
   test('sets the manager', async () => {
     const {admin, employee} = await createTeam();
 

@@ -4,10 +4,13 @@ import {runFeatureHooks} from '../../platform/featureHooks.js';
 import {listAdminIds, lockPerson} from '../people/queries.js';
 import {findEmployee, isEmployeeNumberTaken, setMembership} from './queries.js';
 
-export function publishMembershipChange({realtime}, db, person) {
+export function publishMembershipChange({realtime}, db, person, previousManagerId) {
   db.afterCommit(() => realtime.updateAdminRoom(person));
   realtime.publishChange(db, {topics: ['Employees', 'Organisation'], orgId: person.orgId});
-  realtime.publishChange(db, {topics: ['Me'], personIds: [person.id, person.managerId]});
+  realtime.publishChange(db, {
+    topics: ['Me', 'Employees'],
+    personIds: [person.id, person.managerId, previousManagerId],
+  });
 }
 
 /** Makes the caller an employee of `membership.orgId`. */

@@ -103,3 +103,12 @@ export function setDeactivatedAt(db, personId, deactivatedAt) {
     [personId, deactivatedAt],
   );
 }
+
+/** Keeps the employee's current deactivation as a period that ends at reactivatedAt. */
+export async function insertInactivePeriod(db, personId, reactivatedAt) {
+  await db.execute(
+    `INSERT INTO inactive_periods (org_id, person_id, deactivated_at, reactivated_at)
+     SELECT org_id, id, deactivated_at, $2 FROM people WHERE id = $1`,
+    [personId, reactivatedAt],
+  );
+}

@@ -56,7 +56,7 @@ export function editEmployee(context, personId, changes) {
     const person = await queries.updateEmployee(db, edited);
     await runFeatureHooks(context, 'onEmployeeUpdated', db, person);
     await recordAuditEvent(context, db, describeEmployeeUpdated(person));
-    publishMembershipChange(context, db, person);
+    publishMembershipChange(context, db, person, current.managerId);
     return queries.findEmployee(db, orgId, personId);
   });
 }
@@ -77,11 +77,23 @@ export function deactivateEmployee(context, personId) {
   });
 }
 
+// A deactivated admin who has kept an API key could otherwise restore their own access.
+function assertReactivationAllowed({apiKey}, {roles}) {
+  if (apiKey && roles.includes('admin')) {
+    throw new ApiError(
+      'FORBIDDEN',
+      'an API key cannot reactivate an employee whose roles include admin',
+    );
+  }
+}
+
 export function reactivateEmployee(context, personId) {
   const {orgId} = getCaller(context);
   return context.transact(async db => {
     const employee = await lockEmployee(db, orgId, personId);
     if (employee.active) return employee;
+    assertReactivationAllowed(context, employee);
+    await queries.insertInactivePeriod(db, personId, context.clock.now());
 
     const person = await queries.setDeactivatedAt(db, personId, null);
     await runFeatureHooks(context, 'onEmployeeUpdated', db, person);

@@ -95,3 +95,16 @@ describe('PATCH /v1/employees/:id', () => {
     expect(response.body.roles).toEqual(['employee']);
   });
 });
+
+describe('POST /v1/employees/:id/reactivate', () => {
+  test('returns 403 for a deactivated admin', async () => {
+    const organisation = await createOrganisation(server);
+    const formerAdmin = await createEmployee(server, organisation, {roles: ['admin']});
+    const apiKey = await createApiKey(server, organisation);
+    await organisation.admin.api.post(`/employees/${formerAdmin.id}/deactivate`);
+
+    const response = await apiKey.api.post(`/v1/employees/${formerAdmin.id}/reactivate`);
+
+    expect(getErrorOutcome(response)).toEqual([403, 'FORBIDDEN']);
+  });
+});

@@ -1,8 +1,8 @@
 import {getMonthRange, getYear, getYearRange, listYearlyCharges} from '@portico/domain/leave';
 import {getLocalDate} from '../../platform/time.js';
 import {findOrganisation} from '../organisations/queries.js';
-import {listHolidays} from './policyQueries.js';
 import {listBalances, listOverlappingRequests, listTeamLeave} from './queries.js';
+import {loadWorkCalendar} from './workCalendar.js';
 
 /** Today's date in the time zone of the caller's organisation. */
 export async function getToday({clock, actor}, db) {
@@ -26,24 +26,22 @@ export async function getLeaveBalances(context, query) {
   const {database, actor} = context;
   const year = query.year ?? getYear(await getToday(context, database));
   const range = getYearRange(year);
-  const [{workingDays}, holidays, balances] = await Promise.all([
-    findOrganisation(database, actor.orgId),
-    listHolidays(database, actor.orgId, range),
+  const [workCalendar, balances] = await Promise.all([
+    loadWorkCalendar(database, actor.orgId, range),
     listBalances(database, {orgId: actor.orgId, personId: actor.id}, range),
   ]);
   const items = balances.filter(
     ({isArchived, approvedDays, pendingDays}) => !isArchived || approvedDays + pendingDays > 0,
   );
-  return {year, items, workingDays, holidays};
+  return {year, items, ...workCalendar};
 }
 
 export async function getLeaveCalendar({database, actor}, {month}) {
   const range = getMonthRange(month);
-  const [{workingDays}, holidays, ownLeave, teamLeave] = await Promise.all([
-    findOrganisation(database, actor.orgId),
-    listHolidays(database, actor.orgId, range),
+  const [workCalendar, ownLeave, teamLeave] = await Promise.all([
+    loadWorkCalendar(database, actor.orgId, range),
     listOverlappingRequests(database, actor.id, range),
     listTeamLeave(database, actor, range),
   ]);
-  return {month, workingDays, holidays, ownLeave, teamLeave};
+  return {month, ...workCalendar, ownLeave, teamLeave};
 }

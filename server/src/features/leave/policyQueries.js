@@ -95,6 +95,29 @@ export function deleteHoliday(db, orgId, holidayId) {
   );
 }
 
+/** Returns `{workingDays, pastWorkingWeeks}`. */
+export function findWorkingWeeks(db, orgId) {
+  return db.queryRow(
+    `SELECT working_days,
+            ARRAY(
+              SELECT json_build_object('lastDate', last_date, 'workingDays', week.working_days)
+              FROM past_working_weeks AS week WHERE org_id = $1 ORDER BY last_date
+            ) AS past_working_weeks
+     FROM organisations WHERE id = $1`,
+    [orgId],
+  );
+}
+
+/** Records the current week as applying until lastDate, unless an earlier change that day did. */
+export async function archiveWorkingWeek(db, orgId, lastDate) {
+  await db.execute(
+    `INSERT INTO past_working_weeks (org_id, last_date, working_days)
+     SELECT id, $2, working_days FROM organisations WHERE id = $1
+     ON CONFLICT DO NOTHING`,
+    [orgId, lastDate],
+  );
+}
+
 export async function setWorkingDays(db, orgId, workingDays) {
   await db.execute('UPDATE organisations SET working_days = $2 WHERE id = $1', [
     orgId,

@@ -110,7 +110,7 @@ export function listTeamLeave(db, {id, managerId}, {from, to}) {
 }
 
 /**
- * Rebuilds the charged days within a range from the current working week and holidays, and the
+ * Rebuilds the charged days within a range from the working weeks and the holidays, and the
  * totals of the requests that they belong to. Returns the ids of the people whose totals changed.
  */
 export async function recomputeLeaveDays(db, orgId, {from, to = 'infinity'}) {
@@ -125,7 +125,11 @@ export async function recomputeLeaveDays(db, orgId, {from, to = 'infinity'}) {
        greatest(from_date, $2)::timestamp, least(to_date, $3)::timestamp, '1 day'
      ) AS day
      WHERE org_id = $1 AND status IN ('pending', 'approved') AND to_date >= $2 AND from_date <= $3
-       AND extract(isodow FROM day) = ANY (working_days)
+       AND extract(isodow FROM day) = ANY (coalesce(
+         (SELECT week.working_days FROM past_working_weeks AS week
+          WHERE week.org_id = $1 AND last_date >= day::date ORDER BY last_date LIMIT 1),
+         organisations.working_days
+       ))
        AND day::date NOT IN (SELECT date FROM holidays WHERE holidays.org_id = $1)`,
     values,
   );

@@ -7,7 +7,6 @@ import {
   countLeaveDays,
   createOverlapError,
   isLeaveCancellable,
-  listWorkingDates,
 } from '@portico/domain/leave';
 import {ApiError} from '@portico/domain/errors';
 import {assertFound} from '../../platform/database/assertFound.js';
@@ -21,8 +20,9 @@ import {emitWebhookEvent} from '../webhooks/events.js';
 import {describeApprovedLeaveCancelled} from './auditEvents.js';
 import {getToday, listCharges} from './balanceService.js';
 import {describeLeaveCancelled} from './notifications.js';
-import {findLeaveType, listHolidays} from './policyQueries.js';
+import {findLeaveType} from './policyQueries.js';
 import * as queries from './queries.js';
+import {getWorkingDates, loadWorkCalendar} from './workCalendar.js';
 
 const getSubjectKey = requestId => ({subject: 'leave', subjectId: requestId});
 
@@ -34,11 +34,6 @@ async function assertLeaveTypeActive(db, orgId, typeId) {
 async function assertNoOverlap(db, personId, range) {
   const [overlappingRequest] = await queries.listOverlappingRequests(db, personId, range);
   if (overlappingRequest) throw createOverlapError(overlappingRequest);
-}
-
-async function getWorkingDates(db, {id, workingDays}, range) {
-  const holidayDates = (await listHolidays(db, id, range)).map(holiday => holiday.date);
-  return listWorkingDates(range, {workingDays, holidayDates});
 }
 
 async function getOwnRequest(db, personId, requestId) {
@@ -69,7 +64,7 @@ export function applyForLeave(context, input) {
 
     assertRequestableYears(input, getLocalDate(clock.now(), organisation.timeZone));
     await assertLeaveTypeActive(db, orgId, input.typeId);
-    const workingDates = await getWorkingDates(db, organisation, input);
+    const workingDates = getWorkingDates(await loadWorkCalendar(db, orgId, input), input);
     assertHasWorkingDates(workingDates, input);
     await assertNoOverlap(db, personId, input);
     assertSufficientBalance(await listCharges(db, {...input, orgId, personId}, workingDates));

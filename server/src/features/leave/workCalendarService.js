@@ -1,5 +1,6 @@
 import {getYear, getYearRange} from '@portico/domain/leave';
 import {assertFound} from '../../platform/database/assertFound.js';
+import {addDays, getLocalDate} from '../../platform/time.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
 import {describeHolidayChange, describeWorkingWeekChange} from './auditEvents.js';
@@ -56,13 +57,19 @@ export function removeHoliday(context, holidayId) {
   });
 }
 
-/** Leave that has been taken stays charged under the working week of its time. */
+/** Applies from today. Earlier dates keep the working week of their time. */
 export function editWorkingWeek(context, input) {
   const {orgId} = context.actor;
   const workingDays = [...new Set(input.workingDays)].sort();
   return context.transact(async db => {
+    const {timeZone, createdAt} = await lockOrganisation(db, orgId);
+    const today = getLocalDate(context.clock.now(), timeZone);
+    // On an organisation's first day, the default week has applied to no date.
+    if (today > getLocalDate(createdAt, timeZone)) {
+      await queries.archiveWorkingWeek(db, orgId, addDays(today, -1));
+    }
     await queries.setWorkingDays(db, orgId, workingDays);
-    await rechargeLeave(context, db, {from: await getToday(context, db)});
+    await rechargeLeave(context, db, {from: today});
     await recordAuditEvent(context, db, describeWorkingWeekChange(workingDays));
     return {workingDays};
   });

@@ -78,6 +78,17 @@ describe('GET /overview', () => {
     ]);
   });
 
+  test('omits from the trend the leave that follows a deactivation', async () => {
+    const {organisation, employee} = await setUpEmployee();
+    await createApprovedLeave(organisation, employee, {from: '2027-03-01', to: '2027-03-02'});
+    server.clock.setTime('2027-03-02T09:00Z');
+    await organisation.admin.api.post(`/employees/${employee.id}/deactivate`);
+
+    const {trend} = await getOverview(organisation);
+
+    expect(trend.slice(-2).map(day => day.leaveCount)).toEqual([1, 0]);
+  });
+
   test('separates the visitors on site from those still expected today', async () => {
     const organisation = await createOrganisation(server);
     const visit = await createApprovedVisit(server, organisation);

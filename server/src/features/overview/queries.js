@@ -24,7 +24,7 @@ export function countEmployees(db, orgId, {date, now, siteId}) {
   );
 }
 
-export function selectTrend(db, orgId, {dates, siteId}) {
+export function selectTrend(db, orgId, {dates, siteId, timeZone}) {
   return db.queryRows(
     `SELECT day.date,
             (SELECT count(*) FROM attendance_records
@@ -33,6 +33,7 @@ export function selectTrend(db, orgId, {dates, siteId}) {
             (SELECT count(*)
              FROM approved_leave_days leave_day JOIN people ON people.id = leave_day.person_id
              WHERE leave_day.org_id = $1 AND leave_day.date = day.date
+               AND (people.active OR (people.deactivated_at AT TIME ZONE $4)::date > day.date)
                AND ($3::uuid IS NULL OR (${SELECT_USUAL_SITE_ID}) = $3)
                AND NOT EXISTS (
                  SELECT FROM attendance_records
@@ -40,7 +41,7 @@ export function selectTrend(db, orgId, {dates, siteId}) {
                )) AS leave_count
      FROM unnest($2::date[]) AS day (date)
      ORDER BY day.date`,
-    [orgId, dates, siteId],
+    [orgId, dates, siteId, timeZone],
   );
 }
 

@@ -1,10 +1,9 @@
 import {getKioskStatus} from '@portico/domain/gate';
-import {listWorkingDates} from '@portico/domain/leave';
 import {addDays, addDuration, getLocalDate} from '../../platform/time.js';
-import {listHolidays} from '../attendance/queries/calendar.js';
 import {getSiteFilter} from '../attendance/sheetService.js';
 import {countPeopleOnSite} from '../gate/onSiteQueries.js';
 import {countOpenIdReviews} from '../govIds/reviewQueries.js';
+import {getWorkingDates, loadWorkCalendar} from '../leave/workCalendar.js';
 import {findOrganisation} from '../organisations/queries.js';
 import {countOpenItems} from '../security/queries.js';
 import * as queries from './queries.js';
@@ -14,10 +13,9 @@ const TREND_DAY_COUNT = 10;
 const TREND_SEARCH_DAYS = 90;
 const SPOOF_ALERT_HOURS = 24;
 
-async function listTrendDates(db, {id: orgId, workingDays}, today) {
+async function listTrendDates(db, orgId, today) {
   const range = {from: addDays(today, -TREND_SEARCH_DAYS), to: today};
-  const holidayDates = (await listHolidays(db, orgId, range)).map(holiday => holiday.date);
-  return listWorkingDates(range, {workingDays, holidayDates}).slice(-TREND_DAY_COUNT);
+  return getWorkingDates(await loadWorkCalendar(db, orgId, range), range).slice(-TREND_DAY_COUNT);
 }
 
 /** Only kiosks belong to a site, so siteId narrows no other kind. */
@@ -49,8 +47,9 @@ export async function getOverview(context, {siteId}) {
   const organisation = await findOrganisation(database, orgId);
   const site = await getSiteFilter(context, siteId);
   const now = clock.now();
-  const date = getLocalDate(now, (site ?? organisation).timeZone);
-  const dates = await listTrendDates(database, organisation, date);
+  const {timeZone} = site ?? organisation;
+  const date = getLocalDate(now, timeZone);
+  const dates = await listTrendDates(database, orgId, date);
 
   const employees = await queries.countEmployees(database, orgId, {date, now, siteId});
   const {visitorCount} = await countPeopleOnSite(database, {orgId, currentTime: now, siteId});
@@ -61,7 +60,7 @@ export async function getOverview(context, {siteId}) {
     notInCount: employees.employeeCount - employees.checkedInCount - employees.onLeaveCount,
     visitorCount,
     expectedVisitorCount: await queries.countExpectedVisitors(database, orgId, {now, siteId}),
-    trend: await queries.selectTrend(database, orgId, {dates, siteId}),
+    trend: await queries.selectTrend(database, orgId, {dates, siteId, timeZone}),
     attention: await listAttentionItems(database, orgId, {now, siteId}),
   };
 }

@@ -7,7 +7,7 @@ export const SELECT_USUAL_SITE_ID = `
 
 const SELECT_EMPLOYEES = `
   SELECT people.id, people.org_id, people.name, people.sort_name, people.employee_number,
-         people.manager_id, people.joined_at, people.deactivated_at, organisations.working_days,
+         people.manager_id, people.joined_at, people.deactivated_at,
          usual_site.id AS usual_site_id,
          coalesce(sites.time_zone, organisations.time_zone) AS time_zone
   FROM people
@@ -47,19 +47,25 @@ export async function selectSheetPage(db, orgId, query) {
   const rows = await db.queryRows(
     `${SELECT_EMPLOYEES}
      CROSS JOIN LATERAL (
-       SELECT count(*) > 0 AS has_check_in, bool_or(site_id = $7) AS is_at_site,
-              bool_or(out_at IS NULL AND open_until <= $6) AS is_partial
+       SELECT count(*) > 0 AS has_check_in, bool_or(site_id = $7) AS is_at_site
        FROM attendance_records
        WHERE person_id = people.id AND date BETWEEN $2 AND $3 AND in_at IS NOT NULL
      ) period
      WHERE people.org_id = $1
        AND (period.has_check_in
-            OR (people.joined_at < $5 AND coalesce(people.deactivated_at > $4, true)))
+            OR (people.joined_at < $5 AND coalesce(people.deactivated_at > $4, true)
+                AND people.id NOT IN (
+                  SELECT person_id FROM inactive_periods
+                  WHERE org_id = $1 AND deactivated_at <= $4 AND reactivated_at >= $5
+                )))
        AND ($7::uuid IS NULL OR coalesce(period.is_at_site, usual_site.id = $7))
        AND CASE
              WHEN $8::text IS NULL THEN true
              WHEN $8 = 'checked_in' THEN period.has_check_in
-             WHEN $8 = 'partial' THEN period.is_partial
+             WHEN $8 = 'partial' THEN people.id = ANY (ARRAY(
+               SELECT person_id FROM attendance_records
+               WHERE org_id = $1 AND date = $2 AND out_at IS NULL AND open_until <= $6
+             ))
              ELSE NOT period.has_check_in AND ($8 = 'leave') = (people.id IN (
                SELECT person_id FROM approved_leave_days WHERE org_id = $1 AND date = $2
              ))

@@ -6,9 +6,12 @@ import {getLeaveBalance, createTeam, listLeaveRequests} from '../../../../test/f
 import {createMemoryQueueStorage} from '../../../../test/support/memoryQueueStorage.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 import {connectivityChanged} from '../network/networkSlice.js';
+import {privacyApi} from '../privacy/privacyApi.js';
+import {reloadPerson} from '../session/sessionApi.js';
 import {serverUrlChanged} from '../session/sessionSlice.js';
 import {endSession, startPersonSession} from '../session/sessionThunks.js';
 import {createStore} from '../store/createStore.js';
+import {addDeletionListener} from './addDeletionListener.js';
 import {selectQueueItems} from './offlineSlice.js';
 import {submitItem, syncQueue} from './queueThunks.js';
 
@@ -30,6 +33,7 @@ async function startClient(
   });
   const signIn = ({token, api, ...fields}) => dispatch(startPersonSession({token, person: fields}));
   dispatch(serverUrlChanged(server.url));
+  dispatch(addDeletionListener());
   await signIn(person);
   return {dispatch, signIn, queueStorage, listItems: () => selectQueueItems(getState())};
 }
@@ -207,5 +211,35 @@ describe.each([
 
     expect(await listRecords(employee)).toHaveLength(1);
     expect(await firstTab.queueStorage.listItems()).toEqual([]);
+  });
+});
+
+describe('a deletion request', () => {
+  const requestDeletion = ({dispatch}) =>
+    dispatch(privacyApi.endpoints.requestAccountDeletion.initiate()).unwrap();
+
+  test("removes its owner's items from the device, and nobody else's", async () => {
+    const {employee, manager} = await createTeam(server);
+    const managerClient = await startClient(manager);
+    const client = await startClient(employee, {queueStorage: managerClient.queueStorage});
+    await submitOffline(managerClient, ACTIVITY);
+    await submitOffline(client, ACTIVITY);
+
+    await requestDeletion(client);
+
+    await expect.poll(client.queueStorage.listItems).toMatchObject([{personId: manager.id}]);
+  });
+
+  test('removes the items on another device once it is carried out', async () => {
+    const {admin, employee} = await createTeam(server);
+    const client = await startClient(employee);
+    const {body: request} = await employee.api.post('/me/deletion-request');
+    await client.dispatch(reloadPerson());
+    await submitOffline(client, ACTIVITY);
+    await admin.api.post(`/deletion-requests/${request.id}/confirm`);
+
+    await client.dispatch(syncQueue());
+
+    await expect.poll(client.queueStorage.listItems).toEqual([]);
   });
 });

@@ -45,6 +45,15 @@ export function removeQueueItem(itemId) {
   };
 }
 
+export function removePersonItems(personId) {
+  return async (dispatch, _getState, {queueStorage}) => {
+    for (const item of await queueStorage.listItems()) {
+      if (item.personId === personId) await queueStorage.removeItem(item.id);
+    }
+    await dispatch(loadQueue());
+  };
+}
+
 async function storeNewItem({queueStorage, crashReporter}, item) {
   try {
     await queueStorage.saveItem(item);

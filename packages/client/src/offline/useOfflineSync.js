@@ -7,6 +7,7 @@ import {useIsOffline, useIsOnline} from '../network/index.js';
 import {selectIsAppActive} from '../network/useDeviceListeners.js';
 import {useServices} from '../services/index.js';
 import {useAccountStage} from '../session/index.js';
+import {addDeletionListener} from './addDeletionListener.js';
 import {isWaiting, selectFailedSyncCount, selectQueueItems} from './offlineSlice.js';
 import {loadQueue} from './queueThunks.js';
 import {useSyncNow} from './useSyncNow.js';
@@ -30,6 +31,8 @@ export function useOfflineSync() {
   leaveApi.endpoints.getLeaveBalances.useQuerySubscription(getYear(getToday()), {
     skip: !isEmployee,
   });
+
+  useEffect(() => dispatch(addDeletionListener()), [dispatch]);
 
   useEffect(() => {
     if (!isEmployee || !isAppActive) return;

@@ -4,10 +4,13 @@ import {
   createOrganisation,
   listNotifications,
 } from '../../../../test/factories/accounts.js';
+import {checkAtGate} from '../../../../test/factories/gate.js';
+import {createGateScenario} from '../../../../test/factories/gateScenario.js';
 import {createHistory} from '../../../../test/factories/history.js';
 import {createVisitor} from '../../../../test/factories/visits.js';
 import {getErrorOutcome} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
+import {connectTestSocket, waitForEvent} from '../../../../test/support/testSocket.js';
 import {findOrganisation} from '../organisations/queries.js';
 import {findPerson} from '../people/queries.js';
 
@@ -33,6 +36,15 @@ describe("an employee's request", () => {
     const {admin} = await createEmployeeRequest();
 
     expect(await listNotifications(admin)).toMatchObject([{kind: 'deletionRequested'}]);
+  });
+
+  test("is announced to the employee's other devices", async () => {
+    const employee = await createEmployee(server, await createOrganisation(server));
+    const topics = waitForEvent(await connectTestSocket(server, employee.token), 'dataChanged');
+
+    await requestDeletion(employee);
+
+    expect(await topics).toEqual(['Me']);
   });
 
   test.each([
@@ -107,6 +119,21 @@ describe("a visitor's request", () => {
     const response = await requestDeletion(visitor);
 
     expect(response.body).toMatchObject({status: 'open', scheduledAt: '2027-03-04T09:00:00.000Z'});
+  });
+
+  test.each([
+    [2, '2027-03-06T09:00:00.000Z'],
+    [26, '2027-03-29T09:00:00.000Z'],
+  ])('is postponed by a gate event %i days later, to %s', async (days, scheduledAt) => {
+    const {visitor, visit, kiosk} = await createGateScenario(server);
+    await checkAtGate(kiosk, visit);
+    await requestDeletion(visitor);
+    server.clock.advanceTime({days});
+    await checkAtGate(kiosk, visit);
+
+    await runJobAfter('run-due-deletions', {days: 1});
+
+    expect((await visitor.api.get('/me')).body.deletionRequest).toMatchObject({scheduledAt});
   });
 });
 

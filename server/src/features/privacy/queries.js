@@ -41,6 +41,13 @@ export async function selectRequestPage(db, orgId, {cursor, limit}) {
   return buildPage(rows, limit, request => [request.status, request.requestedAt, request.id]);
 }
 
+export async function setScheduledAt(db, requestId, scheduledAt) {
+  await db.execute('UPDATE deletion_requests SET scheduled_at = $2 WHERE id = $1', [
+    requestId,
+    scheduledAt,
+  ]);
+}
+
 export function deleteOpenRequest(db, personId) {
   return db.queryRow('DELETE FROM deletion_requests WHERE person_id = $1 RETURNING id', [personId]);
 }

@@ -1,4 +1,3 @@
-import {EMPLOYEE_DELETION_DELAY_DAYS, VISITOR_DELETION_DELAY_DAYS} from '@portico/domain/privacy';
 import {assertFound} from '../../platform/database/assertFound.js';
 import {runFeatureHooks} from '../../platform/featureHooks.js';
 import {addDuration} from '../../platform/time.js';
@@ -11,6 +10,7 @@ import {describeDeletionCancelled, describeDeletionRequested} from './auditEvent
 import {assertErasable, erasePerson, lockPersonWithOrganisation} from './erasure.js';
 import {buildDeletionRequestedNotification} from './notifications.js';
 import * as queries from './queries.js';
+import {computeScheduledTime} from './schedule.js';
 
 const DOWNLOAD_LIMIT = {name: 'personal-data', count: 10, windowSeconds: 3600};
 
@@ -24,12 +24,9 @@ export async function exportOwnData(context) {
   };
 }
 
-async function computeScheduledTime(db, person, requestedAt) {
-  if (person.orgId) return addDuration(requestedAt, {days: EMPLOYEE_DELETION_DELAY_DAYS});
-  const lastEventAt = await queries.findLastGateEventTime(db, person.id);
-  const retainedUntil =
-    lastEventAt && addDuration(lastEventAt, {days: VISITOR_DELETION_DELAY_DAYS});
-  return retainedUntil && retainedUntil > requestedAt ? retainedUntil : requestedAt;
+function publishRequestChange({realtime}, db, {id, orgId}) {
+  realtime.publishChange(db, {topics: ['Me'], personIds: [id]});
+  realtime.publishChange(db, {topics: ['Deletions'], orgId});
 }
 
 export function requestDeletion(context) {
@@ -49,8 +46,8 @@ export function requestDeletion(context) {
     if (orgId) {
       await notifyAdmins(context, db, orgId, buildDeletionRequestedNotification(person));
       await recordAuditEvent(context, db, describeDeletionRequested(person));
-      context.realtime.publishChange(db, {topics: ['Deletions'], orgId});
     }
+    publishRequestChange(context, db, person);
     return request;
   });
 }
@@ -60,9 +57,9 @@ export function cancelDeletion(context) {
   return context.transact(async db => {
     await lockPersonWithOrganisation(db, actor.id);
     const request = await queries.deleteOpenRequest(db, actor.id);
-    if (!request || !actor.orgId) return;
-    await recordAuditEvent(context, db, describeDeletionCancelled(actor));
-    context.realtime.publishChange(db, {topics: ['Deletions'], orgId: actor.orgId});
+    if (!request) return;
+    if (actor.orgId) await recordAuditEvent(context, db, describeDeletionCancelled(actor));
+    publishRequestChange(context, db, actor);
   });
 }
 

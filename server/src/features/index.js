@@ -38,6 +38,7 @@ import {webhooksFeature} from './webhooks/index.js';
  * - `describePerson(context, db, person)`: returns fields to add to `GET /me`.
  * - `describeSetup(context, db, orgId)`: returns fields to add to `GET /organisation/setup`.
  * - `onOrganisationCreated(context, db, organisation)`: inserts the organisation's defaults.
+ * - `onOrganisationClosing(context, db, lastMember)`: runs before its records are deleted.
  * - `onEmployeeJoined`, `onEmployeeUpdated`, `onEmployeeDeactivated(context, db, person)`.
  * - `onSiteArchived(context, db, site)`.
  * - `onFaceChanged(context, db, person)`: a face template was stored or deleted.

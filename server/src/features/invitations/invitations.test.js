@@ -8,6 +8,7 @@ import {
 } from '../../../../test/factories/accounts.js';
 import {getErrorOutcome} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
+import {connectTestSocket, waitForEvent} from '../../../../test/support/testSocket.js';
 
 const server = setUpTestServer();
 
@@ -16,6 +17,16 @@ function postInvitation({admin}, overrides) {
 }
 
 describe('POST /invitations', () => {
+  test('is announced to an invitee who is signed in', async () => {
+    const organisation = await createOrganisation(server);
+    const invitee = await signInAs(server);
+    const topics = waitForEvent(await connectTestSocket(server, invitee.token), 'dataChanged');
+
+    await createInvitation(organisation, {email: invitee.email});
+
+    expect(await topics).toEqual(['Me']);
+  });
+
   test('emails the invitee', async () => {
     const {email} = await createInvitation(await createOrganisation(server));
 

@@ -10,6 +10,7 @@ import {
 } from '../employees/membership.js';
 import {describeAccount} from '../me/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
+import {listPersonIdsByEmail} from '../people/queries.js';
 import {describeInvitationChange} from './auditEvents.js';
 import {INVITATION_EMAIL_JOB} from './jobs.js';
 import * as queries from './queries.js';
@@ -21,6 +22,11 @@ async function recordInvitationChange(context, db, change, invitation) {
   await recordAuditEvent(context, db, describeInvitationChange(change, invitation));
   const orgId = invitation.orgId ?? getCaller(context).orgId;
   context.realtime.publishChange(db, {topics: ['Employees', 'Organisation'], orgId});
+}
+
+async function refreshInviteeAccounts({realtime}, db, invitations) {
+  const emails = invitations.map(invitation => invitation.email);
+  realtime.publishChange(db, {topics: ['Me'], personIds: await listPersonIdsByEmail(db, emails)});
 }
 
 function enqueueInvitationEmails({jobs}, db, invitations) {
@@ -38,6 +44,7 @@ export async function sendInvitations(context, db, invitees) {
   const sender = {orgId, language, sentAt: context.clock.now()};
   const invitations = await queries.insertInvitations(db, sender, invitees);
   await enqueueInvitationEmails(context, db, invitations);
+  await refreshInviteeAccounts(context, db, invitations);
   return invitations;
 }
 

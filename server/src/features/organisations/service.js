@@ -51,6 +51,7 @@ export async function dissolveOrganisation(context, db, member) {
       `active employee count must be 1, received ${activeEmployeeCount}`,
     );
   }
+  await runFeatureHooks(context, 'onOrganisationClosing', db, member);
   await runFeatureHooks(context, 'onEmployeeDeactivated', db, {...member, active: false});
   await queries.deleteOrganisation(db, member.orgId);
   context.realtime.publishChange(db, {topics: ['Me'], personIds: [member.id]});

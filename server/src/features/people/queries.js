@@ -22,3 +22,18 @@ export async function listAdminIds(db, orgId) {
   );
   return rows.map(row => row.id);
 }
+
+export async function listPersonIdsByEmail(db, emails) {
+  const rows = await db.queryRows('SELECT id FROM people WHERE email = ANY ($1)', [emails]);
+  return rows.map(row => row.id);
+}
+
+/** For filtering a large table by a LIKE pattern on names: given ids, the planner uses indexes. */
+export async function findPersonIdsByName(db, pattern) {
+  if (!pattern) return [];
+  const rows = await db.queryRows(
+    'SELECT id FROM people WHERE search_text LIKE fold_text($1) AND sort_name LIKE fold_text($1)',
+    [pattern],
+  );
+  return rows.map(row => row.id);
+}

@@ -30,6 +30,15 @@ export async function notifyVisitor(context, db, visit, outcome) {
   await notifyPeople(context, db, [visit.visitorId], describeVisitorNotification(visit, outcome));
 }
 
+/** The visit is deleted before a job could read it, so the notification's own text is emailed. */
+export async function notifyVisitorOfClosure(context, db, visit) {
+  await notifyPeople(context, db, [visit.visitorId], {
+    ...describeVisitorNotification(visit, 'cancelled'),
+    target: null,
+    hasOwnEmail: false,
+  });
+}
+
 /** Tells the host of an outcome, unless the host caused it. */
 export async function notifyHost(context, db, visit, outcome) {
   if (context.actor?.id === visit.hostId) return;

@@ -1,6 +1,6 @@
 import {assertVisitCancellable} from '@portico/domain/visits';
 import {recordAuditEvent} from '../audit/service.js';
-import {emailVisitor, notifyHost, notifyVisitor} from './announcements.js';
+import {emailVisitor, notifyHost, notifyVisitor, notifyVisitorOfClosure} from './announcements.js';
 import {describeVisitAction} from './auditEvents.js';
 import {describeVisit} from './describeVisit.js';
 import {listUpcomingVisits} from './queries.js';
@@ -8,12 +8,16 @@ import {finishVisit} from './transitions.js';
 import {lockAccessibleVisit, lockVisitorAndVisit} from './visitAccess.js';
 
 // An unavailable host cannot act on a notification, and one must not name a deleted visitor.
-const REASONS_HIDDEN_FROM_HOST = ['host_unavailable', 'visitor_deleted'];
+const REASONS_HIDDEN_FROM_HOST = ['host_unavailable', 'organisation_closed', 'visitor_deleted'];
 
-/** `cancelReason` is visitor, visitor_deleted, organisation, host_unavailable or site_unavailable. */
+/**
+ * `cancelReason` is visitor, visitor_deleted, organisation, organisation_closed, host_unavailable
+ * or site_unavailable.
+ */
 async function applyCancellation(context, db, lockedVisit, cancelReason) {
   const visit = await finishVisit(context, db, lockedVisit, {status: 'cancelled', cancelReason});
   if (cancelReason === 'visitor') await emailVisitor(context, db, visit, 'cancelled');
+  else if (cancelReason === 'organisation_closed') await notifyVisitorOfClosure(context, db, visit);
   else await notifyVisitor(context, db, visit, 'cancelled');
   if (!REASONS_HIDDEN_FROM_HOST.includes(cancelReason)) {
     await notifyHost(context, db, visit, 'cancelled');

@@ -141,3 +141,13 @@ test('a visitor who becomes an employee loses their upcoming visits', async () =
 
   expect(await getVisit(admin, visit.id)).toMatchObject({status: 'cancelled', portrait: null});
 });
+
+test('a visitor is emailed when the organisation closes', async () => {
+  const organisation = await createOrganisation(server);
+  const {visitor} = await createApprovedVisit(server, organisation);
+
+  await unwrapBody(organisation.admin.api.delete('/organisation'));
+  await server.runQueuedJobs();
+
+  expect(server.mailer.listMessagesTo(visitor.email).at(-1).subject).toBe('Visit cancelled');
+});

@@ -29,6 +29,8 @@ export const visitsFeature = {
   onEmployeeJoined: endVisitorAccess,
   onEmployeeDeactivated: (context, db, person) =>
     cancelUpcomingVisits(context, db, {hostId: person.id}, 'host_unavailable'),
+  onOrganisationClosing: (context, db, lastMember) =>
+    cancelUpcomingVisits(context, db, {hostId: lastMember.id}, 'organisation_closed'),
   onSiteArchived: (context, db, site) =>
     cancelUpcomingVisits(context, db, {siteId: site.id}, 'site_unavailable'),
   onDeletionRequested: cancelOwnVisits,

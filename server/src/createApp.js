@@ -3,7 +3,7 @@ import express, {Router} from 'express';
 import {pinoHttp} from 'pino-http';
 import {createAuthenticator} from './platform/http/authenticate.js';
 import {createErrorHandler} from './platform/http/errorHandler.js';
-import {applyIdempotencyKey} from './platform/http/idempotency.js';
+import {applyIdempotencyKey, replayConcurrentResult} from './platform/http/idempotency.js';
 import {rejectMalformedBody} from './platform/http/requestInput.js';
 import {createSecurityHeaders} from './platform/http/securityHeaders.js';
 import {createWebClientRoutes} from './platform/http/webClient.js';
@@ -28,7 +28,7 @@ function createApiRoutes(context) {
   router.use(disableCaching, express.json({limit: MAX_JSON_BYTES}), rejectMalformedBody);
   router.use(createAuthenticator(context), applyIdempotencyKey);
   router.use(context.features.flatMap(feature => feature.routes ?? []));
-  router.use(rejectUnknownRoute);
+  router.use(rejectUnknownRoute, replayConcurrentResult);
   return router;
 }
 

@@ -1,4 +1,4 @@
-function buildFormData(form) {
+export function buildFormData(form) {
   const formData = new FormData();
   for (const [name, values] of Object.entries(form)) {
     for (const value of [values ?? []].flat()) {

@@ -38,6 +38,10 @@ function replayOutcome({encryption}, storedRequest, {routeHash}) {
   return result;
 }
 
+function sendResult(response, result) {
+  return result === undefined ? response.sendStatus(204) : response.json(result);
+}
+
 function runIdempotentTransaction(context, requestKey, work) {
   return context.transact(async transaction => {
     if (!(await claimKey(transaction, requestKey, context.clock.now()))) {
@@ -66,13 +70,23 @@ export async function applyIdempotencyKey(request, response, next) {
   const routeHash = context.encryption.computeHmac('route', `${method} ${path}`);
   const requestKey = {callerId: caller.id, orgId: caller.orgId, key, routeHash};
   const storedRequest = await findStoredRequest(context.database, requestKey);
-  if (storedRequest) {
-    const result = replayOutcome(context, storedRequest, requestKey);
-    return result === undefined ? response.sendStatus(204) : response.json(result);
-  }
+  if (storedRequest) return sendResult(response, replayOutcome(context, storedRequest, requestKey));
+
+  request.idempotencyKey = requestKey;
   request.context = {
     ...context,
     transact: work => runIdempotentTransaction(context, requestKey, work),
   };
   next();
+}
+
+/**
+ * Error middleware. The first request can commit while its retry is still uploading, and a check
+ * that precedes the retry's transaction then refuses it because of that very write.
+ */
+export async function replayConcurrentResult(error, {context, idempotencyKey}, response, next) {
+  if (!idempotencyKey || !(error instanceof ApiError)) return next(error);
+  const storedRequest = await findStoredRequest(context.database, idempotencyKey);
+  if (!storedRequest) return next(error);
+  return sendResult(response, replayOutcome(context, storedRequest, idempotencyKey));
 }

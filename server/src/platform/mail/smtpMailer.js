@@ -3,6 +3,11 @@ import nodemailer from 'nodemailer';
 // Below the clients' 15 s timeout, so that a sign-in request can report the failure.
 const SMTP_TIMEOUT_MS = 10000;
 
+// A failure is logged, and an SMTP server's refusal quotes the address.
+function redactRecipient({message, code}, recipient) {
+  return Object.assign(new Error(message.replaceAll(recipient, '[recipient]')), {code});
+}
+
 /** A message is nodemailer's `{to, subject, text, html, attachments}`. */
 export function createSmtpMailer({smtpUrl, mailFrom}) {
   const createTransport = options => {
@@ -18,7 +23,11 @@ export function createSmtpMailer({smtpUrl, mailFrom}) {
 
   /** An urgent message opens its own connection, so that it does not queue behind an import. */
   async function sendMail(message, {isUrgent = false} = {}) {
-    await (isUrgent ? directTransport : pooledTransport).sendMail(message);
+    try {
+      await (isUrgent ? directTransport : pooledTransport).sendMail(message);
+    } catch (error) {
+      throw redactRecipient(error, message.to);
+    }
   }
 
   return {sendMail, close: () => pooledTransport.close()};

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {createFaceFrames} from '../../../test/faces/createFaceFrames.js';
 import {createCardMrz, createPassportMrz} from '../../../test/idDocuments/createMrz.js';
 import {drawDocument} from '../../../test/idDocuments/drawDocument.js';
@@ -51,7 +51,7 @@ function createBlankImage(width, height) {
 }
 
 describe('verified', () => {
-  it('returns only the checks and the expiry date of a matching passport', async () => {
+  test('returns only the checks and the expiry date of a matching passport', async () => {
     expect(await verifyId()).toEqual({
       status: 'verified',
       reason: null,
@@ -60,13 +60,13 @@ describe('verified', () => {
     });
   });
 
-  it.each([90, 180, 270, 20])('verifies a scan rotated by %i degrees', async degrees => {
+  test.each([90, 180, 270, 20])('verifies a scan rotated by %i degrees', async degrees => {
     const images = [await sharp(passport).rotate(degrees).toBuffer()];
 
     expect(await verifyId({images})).toMatchObject({status: 'verified'});
   });
 
-  it('combines the two sides of a national ID card', async () => {
+  test('combines the two sides of a national ID card', async () => {
     const images = [
       await drawDocument({title: 'IDENTITY CARD', fields: PASSPORT.fields, portrait}),
       await drawDocument({title: 'ISSUED IN UTRECHT', mrzLines: createCardMrz()}),
@@ -75,7 +75,7 @@ describe('verified', () => {
     expect(await verifyId({idType: 'national_id', images})).toMatchObject({status: 'verified'});
   });
 
-  it.each([
+  test.each([
     ['driving_licence', '5207316448', ['5. 5207316448', '4b. 18.01.2033'], '2033-01-18'],
     ['aadhaar', '234123412346', ['DOB: 17/03/1985', '2341 2341 2346'], null],
     ['pan', 'ABCPK1234F', ['17/03/1985', 'ABCPK1234F'], null],
@@ -87,7 +87,7 @@ describe('verified', () => {
     expect(result).toMatchObject({status: 'verified', extracted: {expiryDate}});
   });
 
-  it('accepts a document on its expiry date', async () => {
+  test('accepts a document on its expiry date', async () => {
     const currentTime = new Date('2031-06-30T23:59:00Z');
 
     expect(await verifyId({currentTime})).toMatchObject({status: 'verified'});
@@ -95,7 +95,7 @@ describe('verified', () => {
 });
 
 describe('failed', () => {
-  it.each([
+  test.each([
     ['expired', {currentTime: new Date('2031-07-01T00:00:00Z')}],
     ['invalid_number', {idType: 'aadhaar', idNumber: '234123412347'}],
     ['invalid_number', {idType: 'pan', idNumber: 'ABCXK1234F'}],
@@ -105,7 +105,7 @@ describe('failed', () => {
 });
 
 describe('manual_review', () => {
-  it.each([
+  test.each([
     ['number_mismatch', {idNumber: 'X4821938'}],
     ['name_mismatch', {fullName: 'Daniel Okafur'}],
     ['face_not_enrolled', {template: null}],
@@ -113,32 +113,32 @@ describe('manual_review', () => {
     expect(await verifyId(overrides)).toMatchObject({status: 'manual_review', reason});
   });
 
-  it('gives the reason unreadable for a blank page', async () => {
+  test('gives the reason unreadable for a blank page', async () => {
     const images = [await createBlankImage(800, 600)];
 
     expect(await verifyId({images})).toMatchObject({status: 'manual_review', reason: 'unreadable'});
   });
 
-  it('gives the reason unreadable for a selfie', async () => {
+  test('gives the reason unreadable for a selfie', async () => {
     const result = await verifyId({images: [portrait]});
 
     expect(result).toMatchObject({status: 'manual_review', reason: 'unreadable'});
   });
 
-  it("gives the reason portrait_mismatch for another person's portrait", async () => {
+  test("gives the reason portrait_mismatch for another person's portrait", async () => {
     const [otherPortrait] = await createFaceFrames('bob');
     const images = [await drawDocument({...PASSPORT, portrait: otherPortrait})];
 
     expect(await verifyId({images})).toMatchObject({reason: 'portrait_mismatch'});
   });
 
-  it('does not take a selfie sent as the second side for the portrait', async () => {
+  test('does not take a selfie sent as the second side for the portrait', async () => {
     const images = [await drawDocument(PASSPORT), portrait];
 
     expect(await verifyId({images})).toMatchObject({reason: 'portrait_not_found'});
   });
 
-  it('gives the reason expiry_unreadable for a passport without a legible expiry date', async () => {
+  test('gives the reason expiry_unreadable for a passport without a legible expiry date', async () => {
     const images = [await drawDocument({...PASSPORT, mrzLines: [], portrait})];
 
     expect(await verifyId({images})).toMatchObject({reason: 'expiry_unreadable'});
@@ -146,7 +146,7 @@ describe('manual_review', () => {
 });
 
 describe('invalid files', () => {
-  it.each([
+  test.each([
     ['empty', () => Buffer.alloc(0)],
     ['not an image', () => Buffer.from('%PDF-1.7')],
     ['truncated', () => passport.subarray(0, passport.length / 2)],
@@ -155,7 +155,7 @@ describe('invalid files', () => {
     await expect(verifyId({images: [createFile()]})).rejects.toMatchObject({code: 'INVALID_IMAGE'});
   });
 
-  it('throws IMAGE_TOO_LARGE above 64 megapixels', async () => {
+  test('throws IMAGE_TOO_LARGE above 64 megapixels', async () => {
     const images = [await createBlankImage(8001, 8000)];
 
     await expect(verifyId({images})).rejects.toMatchObject({code: 'IMAGE_TOO_LARGE'});

@@ -1,4 +1,4 @@
-import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {drawDocument} from '../../../test/idDocuments/drawDocument.js';
 import {createScanReader} from './createScanReader.js';
 
@@ -9,11 +9,11 @@ function openScanReader(options) {
 }
 
 describe('createScanReader', () => {
-  it('starts no worker before the first scan', () => {
+  test('starts no worker before the first scan', () => {
     expect(openScanReader().getWorkerCount()).toBe(0);
   });
 
-  it('reads again after its idle worker has exited', async () => {
+  test('reads again after its idle worker has exited', async () => {
     const scanReader = openScanReader({idleTimeoutMs: 1});
     const image = await drawDocument({title: 'DRIVING LICENCE'});
     await scanReader.readPages([image]);
@@ -24,7 +24,7 @@ describe('createScanReader', () => {
     expect(page.printedLines[0].text).toContain('LICENCE');
   });
 
-  it('throws SERVER_BUSY when maxPendingCount checks are pending', async () => {
+  test('throws SERVER_BUSY when maxPendingCount checks are pending', async () => {
     const scanReader = openScanReader({maxPendingCount: 1});
     const pendingCheck = scanReader.readPages([]);
 

@@ -88,9 +88,6 @@ test.describe('a paired kiosk', () => {
   });
 
   test('scans only while it has a connection', async ({page}) => {
-    await page.waitForFunction(() =>
-      performance.getEntriesByType('resource').some(({name}) => name.includes('zxing_reader')),
-    );
     await goOffline(page);
     await expect(page.getByText('Nobody can be let in')).toBeVisible();
     expect(await kiosk.camera.listOpenCameras()).toEqual([]);

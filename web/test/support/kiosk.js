@@ -43,8 +43,9 @@ export async function openKiosk(page, server, {admin, kiosk}) {
   const thermometer = await installThermometer(page);
   const {pairingCode} = await unwrapBody(admin.api.post(`/kiosks/${kiosk.id}/pairing-code`));
   await page.clock.setSystemTime(server.clock.now());
+  const scannerDownload = page.waitForResponse(/zxing_reader/, {timeout: CAPTURE_TIMEOUT_MS});
   await submitPairingCode(page, pairingCode);
-  await expectKioskHeading(page, 'Show your QR card');
+  await (await scannerDownload).finished();
 
   async function showCard({qrPayload}) {
     await camera.showImage(await QRCode.toBuffer(qrPayload, {width: 480, margin: 10}));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createCardMrz, createPassportMrz} from '../../../../test/idDocuments/createMrz.js';
 import {createPage} from '../../../../test/idDocuments/createPage.js';
 import {compareFields} from './compareFields.js';
@@ -11,13 +11,13 @@ function compareWithPage(claim, page) {
 }
 
 describe('number', () => {
-  it('ignores case, spaces and hyphens in the typed number', () => {
+  test('ignores case, spaces and hyphens in the typed number', () => {
     const page = {mrzReadings: createPassportMrz()};
 
     expect(compareWithPage({idNumber: 'x 482-1937'}, page).numberMatches).toBe(true);
   });
 
-  it('never matches a number with one digit changed', () => {
+  test('never matches a number with one digit changed', () => {
     const digitsArbitrary = fc.array(fc.nat(9), {minLength: 8, maxLength: 8});
     fc.assert(
       fc.property(
@@ -35,19 +35,19 @@ describe('number', () => {
     );
   });
 
-  it('refuses a printed number that the machine-readable zone contradicts', () => {
+  test('refuses a printed number that the machine-readable zone contradicts', () => {
     const page = {printedTexts: ['X4821987'], mrzReadings: createPassportMrz()};
 
     expect(compareWithPage({idNumber: 'X4821987'}, page).numberMatches).toBe(false);
   });
 
-  it('refuses letters typed for digits even when the check digit is the same', () => {
+  test('refuses letters typed for digits even when the check digit is the same', () => {
     const page = {mrzReadings: createPassportMrz({number: '00123456'})};
 
     expect(compareWithPage({idNumber: 'OO123456'}, page).numberMatches).toBe(false);
   });
 
-  it('accepts a personal number that is printed and in the optional data', () => {
+  test('accepts a personal number that is printed and in the optional data', () => {
     const page = {
       printedTexts: ['DNI 99999999R'],
       mrzReadings: createCardMrz({optionalData: '99999999R'}),
@@ -56,7 +56,7 @@ describe('number', () => {
     expect(compareWithPage({idNumber: '99999999R'}, page).numberMatches).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['aadhaar', '234123412346', '2341 2341 2346'],
     ['pan', 'ABCPO1034F', 'ABCP01O34F'],
     ['driving_licence', 'MH1220110012345', 'DL NO.MH12 20110012345'],
@@ -64,7 +64,13 @@ describe('number', () => {
     expect(compareWithPage({idType, idNumber}, {printedTexts: [text]}).numberMatches).toBe(true);
   });
 
-  it('does not take a date for a number', () => {
+  test('refuses a part of a number that is printed in groups', () => {
+    const page = {printedTexts: ['MH12 20110012345']};
+
+    expect(compareWithPage({idNumber: '20110012345'}, page).numberMatches).toBe(false);
+  });
+
+  test('does not take a date for a number', () => {
     const page = {printedTexts: ['DOB 17/03/1985']};
 
     expect(compareWithPage({idNumber: '17031985'}, page).numberMatches).toBe(false);
@@ -72,7 +78,7 @@ describe('number', () => {
 });
 
 describe('name in the machine-readable zone', () => {
-  it.each([
+  test.each([
     ['Jürgen Müller', 'MUELLER', 'JUERGEN'],
     ['Jürgen Müller', 'MULLER', 'JURGEN'],
     ['Þóra Ægisdóttir', 'AEGISDOTTIR', 'THORA'],
@@ -89,7 +95,7 @@ describe('name in the machine-readable zone', () => {
     expect(compareWithPage({fullName}, page).nameMatches).toBe(true);
   });
 
-  it('matches the words in any order', () => {
+  test('matches the words in any order', () => {
     const page = {mrzReadings: createCardMrz({surname: 'RUIZ SOTO', givenNames: 'ANA LUZ'})};
     fc.assert(
       fc.property(fc.shuffledSubarray(['Ana', 'Luz', 'Ruiz', 'Soto'], {minLength: 4}), words => {
@@ -98,7 +104,7 @@ describe('name in the machine-readable zone', () => {
     );
   });
 
-  it('never matches a surname with one letter changed, added or removed', () => {
+  test('never matches a surname with one letter changed, added or removed', () => {
     const page = {printedTexts: ['OKAFOR', 'DANIEL'], mrzReadings: createPassportMrz()};
     fc.assert(
       fc.property(
@@ -115,7 +121,7 @@ describe('name in the machine-readable zone', () => {
     );
   });
 
-  it.each(['Daniel', 'Okafor', 'Daniel London', 'Daniel Okafor London', '…'])(
+  test.each(['Daniel', 'Okafor', 'Daniel London', 'Daniel Okafor London', '…'])(
     'refuses "%s"',
     fullName => {
       const page = {printedTexts: ['OKAFOR', 'DANIEL', 'LONDON'], mrzReadings: createPassportMrz()};
@@ -124,7 +130,7 @@ describe('name in the machine-readable zone', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['Daniel Okafor', true],
     ['Daniel Okafdr', false],
   ])('follows the majority of readings for %s', (fullName, nameMatches) => {
@@ -135,13 +141,13 @@ describe('name in the machine-readable zone', () => {
     expect(compareWithPage({fullName}, {mrzReadings})).toMatchObject({nameMatches});
   });
 
-  it('uses the printed name where OCR dropped a letter of the zone', () => {
+  test('uses the printed name where OCR dropped a letter of the zone', () => {
     const page = {printedTexts: ['OKAFOR'], mrzReadings: createPassportMrz({surname: 'OKAFR'})};
 
     expect(compareWithPage({}, page).nameMatches).toBe(true);
   });
 
-  it('uses the printed name where the zone truncates it', () => {
+  test('uses the printed name where the zone truncates it', () => {
     const holder = {surname: 'FERNANDEZ VILLANUEVA', givenNames: 'MARIA INMACULADA'};
     const page = {printedTexts: [holder.givenNames], mrzReadings: createCardMrz(holder)};
     const fullName = 'María Inmaculada Fernández Villanueva';
@@ -151,7 +157,7 @@ describe('name in the machine-readable zone', () => {
 });
 
 describe('printed name', () => {
-  it.each([
+  test.each([
     [['1. OKAFOR', '2. DANIEL']],
     [['NAME: DANIEL CHIDI OKAFOR']],
     [['DANIELOKAFOR']],
@@ -160,7 +166,7 @@ describe('printed name', () => {
     expect(compareWithPage({}, {printedTexts}).nameMatches).toBe(true);
   });
 
-  it.each([
+  test.each([
     [['RAVI OKAFOR', "FATHER'S NAME", 'DANIEL OKAFOR']],
     [['DANIEL SMITH', '12 OKAFOR STREET']],
   ])('refuses %j', printedTexts => {
@@ -169,7 +175,7 @@ describe('printed name', () => {
 });
 
 describe('printed expiry date', () => {
-  it('reads any date in any common format', () => {
+  test('reads any date in any common format', () => {
     const dates = fc.date({
       min: new Date('2000-01-01'),
       max: new Date('2060-01-01'),
@@ -193,7 +199,7 @@ describe('printed expiry date', () => {
     );
   });
 
-  it.each([
+  test.each([
     [['4A. 19.01.2023 4B. 18.01.2033'], '2033-01-18'],
     [['DOB 08/31/1977', 'EXP 02/03/2030'], '2030-02-03'],
     [['VALIDEZ', '02 ENE 2031'], '2031-01-02'],

@@ -22,14 +22,24 @@ export function hasValidChecksum(idType, idNumber) {
   return VALIDATORS[idType]?.validate(compactNumber(idNumber)).isValid ?? true;
 }
 
-/** A number can be printed in groups, so every run of adjacent words is a candidate. */
+// A shorter word with a digit is a field label or an issue number.
+function isNumberGroup(word = '') {
+  return word.length > 2 && /\d/.test(word);
+}
+
+/** A number can be printed in groups: every run of words that cuts no group off is a candidate. */
 function listWordRuns(text) {
   const words = removeDates(text)
     .split(/[\s:,]+|(?<=[A-Z]{2})\./)
     .map(compactNumber);
-  return words.flatMap((_, start) =>
-    words.slice(start).map((_word, offset) => words.slice(start, start + offset + 1).join('')),
-  );
+  const runs = [];
+  for (let start = 0; start < words.length; start++) {
+    for (let end = start + 1; end <= words.length; end++) {
+      const isWhole = !isNumberGroup(words[start - 1]) && !isNumberGroup(words[end]);
+      if (isWhole) runs.push(words.slice(start, end).join(''));
+    }
+  }
+  return runs;
 }
 
 function repairByFormat(idType, text) {

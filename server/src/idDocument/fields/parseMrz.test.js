@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {parse as parseWithReferenceLibrary} from 'mrz';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createCardMrz, createPassportMrz} from '../../../../test/idDocuments/createMrz.js';
 import {parseMrz} from './parseMrz.js';
 
@@ -15,7 +15,7 @@ const holderArbitrary = fc.record({
 });
 
 describe('parseMrz', () => {
-  it.each([
+  test.each([
     ['passport', createPassportMrz],
     ['card', createCardMrz],
   ])('agrees with the mrz library on any correctly read %s', (_, createMrz) => {
@@ -33,7 +33,7 @@ describe('parseMrz', () => {
     );
   });
 
-  it('returns a calendar date or null for arbitrary lines', () => {
+  test('returns a calendar date or null for arbitrary lines', () => {
     fc.assert(
       fc.property(fc.array(fc.stringMatching(/^[A-Z0-9<]{0,50}$/, {size: 'medium'})), lines => {
         expect(String(parseMrz(lines).expiryDate)).toMatch(/^(null|\d{4}-\d\d-\d\d)$/);
@@ -41,7 +41,7 @@ describe('parseMrz', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['O for 0', 'L8989O2C36UTO74O8122F12O4159ZE184226B<<<<<10', 'L898902C3'],
     ['D for 0', 'A00D0000<0ISL6612315F0905264311266<9539<<<32', 'A0000000'],
     ['dropped fillers', 'S998527<4LUX7806201F110808403060021041<96', 'S998527'],
@@ -50,13 +50,13 @@ describe('parseMrz', () => {
     expect(parseMrz([line]).numberFields[0].number).toBe(number);
   });
 
-  it('reads a card number longer than nine characters', () => {
+  test('reads a card number longer than nine characters', () => {
     const lines = ['I<UTOD23145890<7349<<<<<<<<<<<', '3407127M9507122UTO<<<<<<<<<<<2'];
 
     expect(parseMrz(lines).numberFields[0].number).toBe('D23145890734');
   });
 
-  it('ignores an expiry date that fails its check digit', () => {
+  test('ignores an expiry date that fails its check digit', () => {
     expect(parseMrz(['L898902C36UTO7408122F3204159ZE184226B<<<<<10']).expiryDate).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Column} from '../../../components/index.js';
+import {useIsNarrow} from '../../../hooks/useIsNarrow.js';
 import {KioskMessage} from './KioskMessage.js';
 import {KioskProgress} from './KioskProgress.js';
 import {useKioskLayout} from './useKioskLayout.js';
@@ -7,6 +8,7 @@ import {useKioskLayout} from './useKioskLayout.js';
 /** A step's `visual` above its texts, or beside them in landscape. */
 export function KioskStage({visual, title, message, checkName, children}) {
   const {isLandscape, padding} = useKioskLayout();
+  const isNarrow = useIsNarrow();
   const alignment = isLandscape ? 'flex-start' : 'center';
   return (
     <View style={[styles.stage, isLandscape && styles.landscapeStage, {gap: 1.5 * padding}]}>
@@ -18,7 +20,7 @@ export function KioskStage({visual, title, message, checkName, children}) {
       >
         <KioskMessage title={title} message={message} align={isLandscape ? 'left' : 'center'} />
         {children}
-        {checkName && <KioskProgress checkName={checkName} />}
+        {checkName && !isNarrow && <KioskProgress checkName={checkName} />}
       </Column>
     </View>
   );

@@ -35,13 +35,21 @@ export function useSignOut() {
   return useCallback(() => dispatch(signOut()), [dispatch]);
 }
 
+/** The screen on which onboarding continues, or null. Clear it once that screen is open. */
+export function usePendingEntryScreen() {
+  const dispatch = useDispatch();
+  return {
+    entryScreen: useSelector(selectEntryScreen),
+    clearEntryScreen: useCallback(() => dispatch(entryScreenChanged(null)), [dispatch]),
+  };
+}
+
 /** Calls `openScreen(screenName)` once when onboarding continues on another screen. */
 export function useEntryScreen(openScreen) {
-  const dispatch = useDispatch();
-  const entryScreen = useSelector(selectEntryScreen);
+  const {entryScreen, clearEntryScreen} = usePendingEntryScreen();
   useEffect(() => {
     if (!entryScreen) return;
-    dispatch(entryScreenChanged(null));
+    clearEntryScreen();
     openScreen(entryScreen);
-  }, [entryScreen, openScreen, dispatch]);
+  }, [entryScreen, clearEntryScreen, openScreen]);
 }

@@ -2,6 +2,7 @@ import {beforeAll, expect, test} from 'vitest';
 import {translations} from '../i18n/en/index.js';
 import {activateLanguage} from '../i18n/index.js';
 import {describeHostedVisit, formatVisitTime} from './describeVisit.js';
+import {describeVisitRequest} from './describeVisitRequest.js';
 
 const TIMES = {start: '2027-03-01T22:00:00+10:00', end: '2027-03-02T06:00:00+10:00'};
 
@@ -30,3 +31,9 @@ test.each([
     expect(describeHostedVisit(visit).chip.label).toBe(expectedLabel);
   },
 );
+
+test('a past visit whose idCheck is withheld has no identity chips', () => {
+  const visit = {...TIMES, status: 'completed', visitorId: 'visitor-1', idCheck: null};
+
+  expect(describeVisitRequest(visit).chips).toEqual([]);
+});

@@ -41,7 +41,7 @@ function describeObstacle({status, idCheck, isBlocked, block}) {
   return {tone: 'warning', title: t('visits.request.cannotApprove'), message};
 }
 
-/** What a host, an approver or an admin sees of a visit and its visitor. */
+/** What a host, an approver or an admin sees of a visit and its visitor. An old one has no idCheck. */
 export function describeVisitRequest(visit) {
   return {
     profile: {
@@ -49,9 +49,9 @@ export function describeVisitRequest(visit) {
       subtitle: visit.visitorCompany,
       imageUri: visit.portrait,
     },
-    chips: visit.visitorId ? listIdentityChips(visit) : [],
+    chips: visit.visitorId && visit.idCheck ? listIdentityChips(visit) : [],
     notice: describeObstacle(visit),
     hasOpenIdReview: visit.status === 'pending' && visit.idCheck.status === 'manual_review',
-    details: [...listVisitDetails(visit), ...listIdDetails(visit.idCheck)],
+    details: [...listVisitDetails(visit), ...listIdDetails(visit.idCheck ?? {})],
   };
 }

@@ -7,3 +7,5 @@ export const MAX_PURPOSE_LENGTH = 200;
 export const MIN_HOST_SEARCH_LENGTH = 2;
 export const MAX_HOST_RESULT_COUNT = 10;
 export const MAX_BLOCK_REASON_LENGTH = 500;
+/** Staff see a visitor's phone, portrait and ID until this long after the visit's end. */
+export const IDENTITY_VISIBILITY_DAYS = 30;

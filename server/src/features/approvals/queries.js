@@ -131,9 +131,12 @@ export function claimOverdueApproval(db, {reachedBefore, remindedAt}) {
   );
 }
 
+/** As on the visit's screen, a visitor gets only the comment of a rejection. */
 export function listDecisionsInvolving(db, personId) {
   return db.queryRows(
-    `SELECT subject, subject_id, approval_round, steps.level, steps.status AS decision, comment,
+    `SELECT subject, subject_id, approval_round, steps.level, steps.status AS decision,
+       CASE WHEN approver_id = $1 OR subject <> 'visit' OR steps.status = 'rejected'
+         THEN comment END AS comment,
        decided_at, requester_id = $1 AS is_own_request
      FROM approval_steps AS steps
      JOIN approvals ON approvals.id = approval_id

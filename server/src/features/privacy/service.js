@@ -1,6 +1,5 @@
 import {assertFound} from '../../platform/database/assertFound.js';
 import {runFeatureHooks} from '../../platform/featureHooks.js';
-import {addDuration} from '../../platform/time.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {describeAccount} from '../me/service.js';
 import {notifyAdmins} from '../notifications/service.js';

@@ -1,8 +1,14 @@
 import {expect, test} from 'vitest';
 import {createOrganisation} from '../../../../test/factories/accounts.js';
+import {sendDecision} from '../../../../test/factories/approvals.js';
 import {checkAtGate} from '../../../../test/factories/gate.js';
 import {createGateScenario} from '../../../../test/factories/gateScenario.js';
-import {bookVisit, createApprovedVisit, getVisit} from '../../../../test/factories/visits.js';
+import {
+  bookVisit,
+  createApprovedVisit,
+  createPendingVisit,
+  getVisit,
+} from '../../../../test/factories/visits.js';
 import {findTablesContaining} from '../../../../test/support/searchDatabase.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 
@@ -57,4 +63,16 @@ test('"Download my data" holds the visits and the masked ID', async () => {
     govId: {numberMasked: '•••• 02C3'},
     visits: [{role: 'visitor', organisationName: 'Northwind', purpose: 'Contract review'}],
   });
+});
+
+test.each([
+  ['approved', null],
+  ['rejected', 'Ask security first'],
+])("a visitor's download gives a decision of %s the comment %s", async (decision, expected) => {
+  const {id, host, visitor} = await createPendingVisit(server, await createOrganisation(server));
+  await sendDecision(host, 'visit', id, {decision, comment: 'Ask security first'});
+
+  const {body} = await visitor.api.get('/me/data');
+
+  expect(body.approvalDecisions).toMatchObject([{decision, comment: expected}]);
 });

@@ -49,6 +49,18 @@ describe('GET /visits/:id', () => {
     });
   });
 
+  test("withholds the visitor's phone, portrait and ID 30 days after the end", async () => {
+    const visit = await createApprovedVisit(server, await createOrganisation(server));
+    server.clock.setTime(visit.end);
+    server.clock.advanceTime({days: 30});
+
+    expect(await getVisit(visit.host, visit.id)).toMatchObject({
+      visitorPhone: null,
+      portrait: null,
+      idCheck: null,
+    });
+  });
+
   test("shows the visitor each level without the approvers' names", async () => {
     const organisation = await createOrganisation(server);
     const approver = await createApprover(server, organisation);

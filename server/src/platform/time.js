@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {createFieldError, DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment-timezone';
 
@@ -8,10 +9,24 @@ export function listTimeZones() {
   return ['UTC', ...[...new Set(regionalZones)].sort()];
 }
 
-/** Returns the IANA spelling of timeZone, or throws VALIDATION_FAILED. */
+function getZoneRules(name) {
+  const {offsets, untils} = moment.tz.zone(name);
+  return {offsets, untils};
+}
+
+// Browsers report aliases such as Asia/Calcutta, which some PostgreSQL builds lack, and PostgreSQL
+// reads CET as a fixed offset.
+function resolveZoneAlias(name) {
+  const listedNames = listTimeZones();
+  if (listedNames.includes(name)) return name;
+  const rules = getZoneRules(name);
+  return listedNames.find(other => isDeepStrictEqual(getZoneRules(other), rules)) ?? name;
+}
+
+/** Returns the current IANA name of timeZone, or throws VALIDATION_FAILED. */
 export function normaliseTimeZone(timeZone) {
   const zone = moment.tz.names().find(name => name.toLowerCase() === timeZone.toLowerCase());
-  if (zone) return zone;
+  if (zone) return resolveZoneAlias(zone);
   throw createFieldError(
     'timeZone',
     'oneOf',

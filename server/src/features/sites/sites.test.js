@@ -43,6 +43,18 @@ describe('POST /sites', () => {
     expect(Object.keys(response.body.error.details.fields)).toEqual([field]);
   });
 
+  test.each([
+    ['Asia/Calcutta', 'Asia/Kolkata'],
+    ['CET', 'Europe/Amsterdam'],
+    ['europe/oslo', 'Europe/Oslo'],
+  ])('stores the timeZone %s as %s', async (timeZone, expected) => {
+    const {admin} = await createOrganisation(server);
+
+    const response = await admin.api.post('/sites', {...SITE, timeZone});
+
+    expect(response.body.timeZone).toBe(expected);
+  });
+
   test('returns 409 SITE_NAME_TAKEN when the name differs only in case', async () => {
     const {admin} = await createOrganisation(server);
 

@@ -1,6 +1,4 @@
-import {formatTemperature} from '@portico/client/format';
-import {useKioskDetails, useKioskExit} from '@portico/client/kiosk';
-import {useAppearanceSettings} from '@portico/client/settings';
+import {useKioskSettings} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -13,13 +11,11 @@ import {ThermometerSettings} from './ThermometerSettings.js';
 
 export function KioskSettings({kiosk: {thermometer, guardPanel}}) {
   const {t} = useTranslation();
-  const {tempLimitC} = useKioskDetails();
-  const {language} = useAppearanceSettings();
-  const exit = useKioskExit();
+  const {temperatureLimit, language, exit} = useKioskSettings();
   return (
     <>
       <ThermometerSettings thermometer={thermometer} />
-      <DetailRow label={t('kiosk.settings.limit')} value={formatTemperature(tempLimitC)} />
+      <DetailRow {...temperatureLimit} />
       <Divider />
       <ChoiceChips {...language} />
       <Divider />

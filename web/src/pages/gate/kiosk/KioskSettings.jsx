@@ -1,20 +1,16 @@
 import {Divider} from '@mantine/core';
-import {formatTemperature} from '@portico/client/format';
-import {useKioskDetails, useKioskExit} from '@portico/client/kiosk';
-import {useAppearanceSettings} from '@portico/client/settings';
+import {useKioskSettings} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
 import {ActionButton, ChoiceField, ConfirmDialog, DetailRow} from '../../../components/index.js';
 import {ThermometerSettings} from './ThermometerSettings.jsx';
 
 export function KioskSettings({kiosk: {thermometer, guardPanel}}) {
   const {t} = useTranslation();
-  const {tempLimitC} = useKioskDetails();
-  const {language} = useAppearanceSettings();
-  const exit = useKioskExit();
+  const {temperatureLimit, language, exit} = useKioskSettings();
   return (
     <>
       <ThermometerSettings thermometer={thermometer} />
-      <DetailRow label={t('kiosk.settings.limit')} value={formatTemperature(tempLimitC)} />
+      <DetailRow {...temperatureLimit} />
       <Divider />
       <ChoiceField {...language} />
       <Divider />

@@ -14,6 +14,7 @@ const MASK_EDGE_SLOPE = 5;
 const MIN_FREQUENCY = 30;
 const JPEG_BLOCK_FREQUENCY = PATCH_SIDE / 8;
 const NEIGHBOUR_RADIUS = 10;
+const NEIGHBOUR_COUNT = 2 * (NEIGHBOUR_RADIUS - 1);
 
 /** The fine texture of the face alone, so that blinds and striped clothes do not count. */
 function extractSkinTexture({image, box}) {
@@ -83,7 +84,16 @@ function measureBackgroundPower(spectrum, x, y) {
     rowSum += readPower(spectrum, x - distance, y) + readPower(spectrum, x + distance, y);
     columnSum += readPower(spectrum, x, y - distance) + readPower(spectrum, x, y + distance);
   }
-  return Math.max(rowSum, columnSum, 1) / (2 * (NEIGHBOUR_RADIUS - 1));
+  return Math.max(rowSum, columnSum, 1) / NEIGHBOUR_COUNT;
+}
+
+/** Four of its terms bound the background from below, which rules out most frequencies early. */
+function canExceedRatio(spectrum, x, y, ratio) {
+  let partialSum = 0;
+  for (let distance = 2; distance <= 3; distance++) {
+    partialSum += readPower(spectrum, x, y - distance) + readPower(spectrum, x, y + distance);
+  }
+  return spectrum[x][y] > (ratio * partialSum) / NEIGHBOUR_COUNT;
 }
 
 /**
@@ -98,7 +108,7 @@ export function measureMoire(views) {
   let peakRatio = 1;
   for (let x = 0; x < spectrum.length; x++) {
     for (let y = 0; y < PATCH_SIDE; y++) {
-      if (isMoireFrequency(x, y)) {
+      if (isMoireFrequency(x, y) && canExceedRatio(spectrum, x, y, peakRatio)) {
         peakRatio = Math.max(peakRatio, spectrum[x][y] / measureBackgroundPower(spectrum, x, y));
       }
     }

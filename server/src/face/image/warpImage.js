@@ -1,5 +1,13 @@
-import {clamp, interpolate} from '../arithmetic.js';
+import {clamp} from '../arithmetic.js';
 import {convertToLuma} from './sampleLuma.js';
+
+function sampleChannel(pixels, index, stepX, stepY, weightX, weightY) {
+  const topLeft = pixels[index];
+  const bottomLeft = pixels[index + stepY];
+  const upper = topLeft + (pixels[index + stepX] - topLeft) * weightX;
+  const lower = bottomLeft + (pixels[index + stepY + stepX] - bottomLeft) * weightX;
+  return upper + (lower - upper) * weightY;
+}
 
 /**
  * Samples an RGB image bilinearly. Antialiasing would remove detail that reveals a screen.
@@ -12,6 +20,9 @@ export function warpImage(image, transform, outputWidth, outputHeight = outputWi
   const {a, b, x, y} = transform;
   const planeSize = outputWidth * outputHeight;
   const bgr = new Float32Array(3 * planeSize);
+  const [blue, green, red] = [0, 1, 2].map(index =>
+    bgr.subarray(index * planeSize, (index + 1) * planeSize),
+  );
 
   for (let row = 0; row < outputHeight; row++) {
     for (let column = 0; column < outputWidth; column++) {
@@ -24,25 +35,14 @@ export function warpImage(image, transform, outputWidth, outputHeight = outputWi
       const weightY = sourceY - top;
       const stepX = left < width - 1 ? 3 : 0;
       const stepY = top < height - 1 ? 3 * width : 0;
-      const sourceIndex = 3 * (top * width + left);
+      const index = 3 * (top * width + left);
       const outputIndex = row * outputWidth + column;
-
-      for (let channel = 0; channel < 3; channel++) {
-        const upperIndex = sourceIndex + channel;
-        const lowerIndex = upperIndex + stepY;
-        const upper = interpolate(pixels[upperIndex], pixels[upperIndex + stepX], weightX);
-        const lower = interpolate(pixels[lowerIndex], pixels[lowerIndex + stepX], weightX);
-        bgr[(2 - channel) * planeSize + outputIndex] = interpolate(upper, lower, weightY);
-      }
+      red[outputIndex] = sampleChannel(pixels, index, stepX, stepY, weightX, weightY);
+      green[outputIndex] = sampleChannel(pixels, index + 1, stepX, stepY, weightX, weightY);
+      blue[outputIndex] = sampleChannel(pixels, index + 2, stepX, stepY, weightX, weightY);
     }
   }
-
-  return {
-    bgr,
-    blue: bgr.subarray(0, planeSize),
-    green: bgr.subarray(planeSize, 2 * planeSize),
-    red: bgr.subarray(2 * planeSize),
-  };
+  return {bgr, blue, green, red};
 }
 
 /** Scales the region that starts at (`left`, `top`) and is `width` pixels wide to the output size. */

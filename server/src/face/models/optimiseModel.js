@@ -54,22 +54,22 @@ function createScaleNode(graph, input, factors, output) {
   return {opType: 'Conv', input: [input, weights.name], output: [output], attribute: [group]};
 }
 
-/** PRelu(x) = slope * x + (1 - slope) * Relu(x) */
+/** PRelu(x) = x + (1 - slope) * Relu(-x), which ONNX Runtime fuses into two convolutions. */
 function expandPRelu(graph, node) {
   const [input, slopeName] = node.input;
   const [output] = node.output;
   const slopes = readTensorValues(graph.initializer.find(tensor => tensor.name === slopeName));
   const complements = slopes.map(slope => 1 - slope);
   return [
-    {opType: 'Relu', input: [input], output: [`${output}_relu`]},
-    createScaleNode(graph, input, slopes, `${output}_linear`),
-    createScaleNode(graph, `${output}_relu`, complements, `${output}_positive`),
-    {opType: 'Add', input: [`${output}_linear`, `${output}_positive`], output: [output]},
+    createScaleNode(graph, input, new Float32Array(slopes.length).fill(-1), `${output}_negated`),
+    {opType: 'Relu', input: [`${output}_negated`], output: [`${output}_relu`]},
+    createScaleNode(graph, `${output}_relu`, complements, `${output}_correction`),
+    {opType: 'Add', input: [`${output}_correction`, input], output: [output]},
   ];
 }
 
 /**
- * Returns an ONNX model with the same outputs that runs in about 60% of the time. ONNX Runtime's
+ * Returns an ONNX model with the same outputs that runs faster. ONNX Runtime's
  * fast, channel-blocked layout supports neither PRelu nor odd channel counts, so the original
  * converts its tensors back and forth at every layer.
  */

@@ -1,5 +1,6 @@
 import {buildContainsPattern} from '../../platform/database/likePattern.js';
 import {buildPage, decodeCursor} from '../../platform/database/pagination.js';
+import {findPersonIdsByName} from '../people/queries.js';
 
 export async function insertAuditEvent(db, event) {
   await db.execute(
@@ -18,16 +19,6 @@ export async function insertAuditEvent(db, event) {
       event.at,
     ],
   );
-}
-
-// A separate query, so that the planner sees how many people match.
-async function findPersonIdsByName(db, pattern) {
-  if (!pattern) return [];
-  const rows = await db.queryRows(
-    'SELECT id FROM people WHERE search_text LIKE fold_text($1) AND sort_name LIKE fold_text($1)',
-    [pattern],
-  );
-  return rows.map(row => row.id);
 }
 
 export async function selectAuditPage(db, orgId, {language, search, start, end, cursor, limit}) {

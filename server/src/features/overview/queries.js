@@ -26,20 +26,24 @@ export function countEmployees(db, orgId, {date, now, siteId}) {
 
 export function selectTrend(db, orgId, {dates, siteId, timeZone}) {
   return db.queryRows(
-    `SELECT day.date,
+    `WITH on_leave AS (
+       SELECT leave_day.date, count(*)
+       FROM approved_leave_days leave_day JOIN people ON people.id = leave_day.person_id
+       WHERE leave_day.org_id = $1 AND leave_day.date = ANY ($2)
+         AND (people.active OR (people.deactivated_at AT TIME ZONE $4)::date > leave_day.date)
+         AND ($3::uuid IS NULL OR (${SELECT_USUAL_SITE_ID}) = $3)
+         AND NOT EXISTS (
+           SELECT FROM attendance_records
+           WHERE person_id = people.id AND date = leave_day.date AND in_at IS NOT NULL
+         )
+       GROUP BY leave_day.date
+     )
+     SELECT day.date,
             (SELECT count(*) FROM attendance_records
              WHERE org_id = $1 AND date = day.date AND in_at IS NOT NULL
                AND ($3::uuid IS NULL OR site_id = $3)) AS present_count,
-            (SELECT count(*)
-             FROM approved_leave_days leave_day JOIN people ON people.id = leave_day.person_id
-             WHERE leave_day.org_id = $1 AND leave_day.date = day.date
-               AND (people.active OR (people.deactivated_at AT TIME ZONE $4)::date > day.date)
-               AND ($3::uuid IS NULL OR (${SELECT_USUAL_SITE_ID}) = $3)
-               AND NOT EXISTS (
-                 SELECT FROM attendance_records
-                 WHERE person_id = people.id AND date = day.date AND in_at IS NOT NULL
-               )) AS leave_count
-     FROM unnest($2::date[]) AS day (date)
+            coalesce(on_leave.count, 0) AS leave_count
+     FROM unnest($2::date[]) AS day (date) LEFT JOIN on_leave ON on_leave.date = day.date
      ORDER BY day.date`,
     [orgId, dates, siteId, timeZone],
   );

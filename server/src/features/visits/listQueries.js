@@ -1,5 +1,6 @@
 import {buildContainsPattern} from '../../platform/database/likePattern.js';
 import {buildPage, decodeCursor} from '../../platform/database/pagination.js';
+import {findPersonIdsByName} from '../people/queries.js';
 import {HAS_OPEN_STATUS, SELECT_VISITS} from './queries.js';
 
 const IS_UPCOMING = `${HAS_OPEN_STATUS} AND visits.end_at >= $1`;
@@ -25,12 +26,13 @@ const PERIODS = {
 export async function selectVisitPage(db, {visitorId, hostId, orgId}, query) {
   const {currentTime, period, siteId, search, cursor, limit} = query;
   const {condition, comparison, order} = PERIODS[period];
+  const personIds = search && (await findPersonIdsByName(db, buildContainsPattern(search)));
   const rows = await db.queryRows(
     `${SELECT_VISITS}
      WHERE ${condition}
        AND (visits.visitor_id = $2 OR visits.host_id = $3 OR visits.org_id = $4)
        AND ($5::uuid IS NULL OR visits.site_id = $5)
-       AND ($6::text IS NULL OR visitor.sort_name LIKE fold_text($6) OR host.sort_name LIKE fold_text($6))
+       AND ($6::uuid[] IS NULL OR visits.visitor_id = ANY ($6) OR visits.host_id = ANY ($6))
        AND ($7::timestamptz IS NULL OR (visits.start_at, visits.id) ${comparison} ($7, $8))
      ORDER BY visits.start_at ${order}, visits.id ${order}
      LIMIT $9`,
@@ -40,7 +42,7 @@ export async function selectVisitPage(db, {visitorId, hostId, orgId}, query) {
       hostId,
       orgId,
       siteId,
-      buildContainsPattern(search),
+      personIds,
       ...decodeCursor(cursor, 2),
       limit + 1,
     ],

@@ -4,6 +4,6 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const repositoryRoot = path.resolve(__dirname, '..');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // npm hoists the dependencies to the repository root, beside the shared packages.
-  watchFolders: [path.join(repositoryRoot, 'node_modules'), path.join(repositoryRoot, 'packages')],
+  // The hoisted dependencies, the shared packages and a stand-in of the debug build are there.
+  watchFolders: [repositoryRoot],
 });

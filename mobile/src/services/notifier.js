@@ -8,6 +8,8 @@ const WAS_REQUESTED_KEY = 'portico.wasNotificationPermissionRequested';
 
 const openListeners = new Set();
 let hasReadInitialNotification = false;
+// A press that starts the app or its activity arrives before the navigator subscribes.
+let pendingNotification = null;
 
 async function getPermission() {
   const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -52,9 +54,16 @@ async function show({id, title, body, target}) {
   return true;
 }
 
-function emitOpen(notification) {
-  const payload = JSON.parse(notification.data.payload);
+function emitPendingOpen() {
+  if (!pendingNotification || openListeners.size === 0) return;
+  const payload = JSON.parse(pendingNotification.data.payload);
+  pendingNotification = null;
   openListeners.forEach(listener => listener(payload));
+}
+
+function emitOpen(notification) {
+  pendingNotification = notification;
+  emitPendingOpen();
 }
 
 async function emitInitialOpen() {
@@ -66,6 +75,7 @@ async function emitInitialOpen() {
 
 function subscribeToOpen(listener) {
   openListeners.add(listener);
+  emitPendingOpen();
   emitInitialOpen();
   return () => {
     openListeners.delete(listener);

@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 
 /** Dates and times around now, in this machine's time zone. Today is always a working day. */
 export function createDemoCalendar() {
-  const timeZone = moment.tz.guess();
+  const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
   const now = moment.tz(timeZone);
   const workingDays = [...new Set([1, 2, 3, 4, 5, now.isoWeekday()])];
 

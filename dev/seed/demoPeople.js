@@ -26,7 +26,6 @@ export const UNVERIFIED_VISITOR = {
   name: 'Samuel Reed',
   company: 'Reed & Partners',
   email: 'samuel@reed.test',
-  idStatus: 'manual_review',
 };
 
 export function buildStaffEmail(name) {

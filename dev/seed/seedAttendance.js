@@ -56,6 +56,11 @@ export async function seedAttendance(
     for (const person of demoPeople) await createActivity(person, activity);
   }
   await createRegularisation(teams[0].manager, {date: calendar.getDate(-3)});
+  await createRegularisation(teams[0].reports[0], {
+    date: calendar.getDate(-4),
+    outTime: '17:30',
+    reason: 'I left straight from a supplier meeting',
+  });
 
   server.faceEngine.setResult(FACE_RESULTS.spoof);
   await markAttendanceAt(server, teams[0].reports[1], calendar.getInstantFromNow(-20));

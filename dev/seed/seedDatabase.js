@@ -1,5 +1,6 @@
 import {startServerWithStandIns} from '../../test/support/startServerWithStandIns.js';
 import {createDemoCalendar} from './demoCalendar.js';
+import {seedAdminQueues} from './seedAdminQueues.js';
 import {seedAttendance} from './seedAttendance.js';
 import {seedLeave} from './seedLeave.js';
 import {seedOrganisation} from './seedOrganisation.js';
@@ -17,6 +18,18 @@ async function prepareDemoLogins({database}, {organisation, teams}) {
   await database.execute('DELETE FROM pgboss.job');
 }
 
+/** The areas are seeded one after another, and an inbox is ordered by sequence_number. */
+async function renumberNotifications({database}) {
+  const rows = await database.queryRows(
+    'SELECT id FROM notifications ORDER BY created_at, sequence_number',
+  );
+  for (const {id} of rows) {
+    await database.execute('UPDATE notifications SET sequence_number = DEFAULT WHERE id = $1', [
+      id,
+    ]);
+  }
+}
+
 /** Replays a month of an organisation's life through the API, so that the data obeys every rule. */
 export async function seedDatabase(config) {
   console.log('Creating the demo organisation...');
@@ -27,6 +40,8 @@ export async function seedDatabase(config) {
     const leaveOffsetsByPerson = await seedLeave(server, demo);
     await seedAttendance(server, demo, leaveOffsetsByPerson);
     await seedVisits(server, demo);
+    await seedAdminQueues(server, demo);
+    await renumberNotifications(server);
     await prepareDemoLogins(server, demo);
   } finally {
     await server.close();

@@ -6,6 +6,11 @@ import {unwrapBody} from '../../test/support/apiClient.js';
 import {ADMIN_NAME, buildStaffEmail, DEMO_LOGINS, TEAMS} from './demoPeople.js';
 
 export const HISTORY_DAY_COUNT = 20;
+const HOLIDAYS = [
+  {offset: 12, name: 'Founders’ Day'},
+  {offset: 55, name: 'Volunteering day'},
+  {offset: 110, name: 'Company outing'},
+];
 
 async function createTeam(server, organisation, [managerName, ...reportNames], teamNumber) {
   const createMember = (name, memberNumber, membership) =>
@@ -43,7 +48,9 @@ export async function seedOrganisation(server, calendar) {
   });
   await enrolFace(admin);
   await setWorkingDays(organisation, calendar.workingDays);
-  await createHoliday(organisation, {date: calendar.getDate(12), name: "Founders' Day"});
+  for (const {offset, name} of HOLIDAYS) {
+    await createHoliday(organisation, {date: calendar.getDate(offset), name});
+  }
 
   const teams = [];
   for (const [index, teamSite] of [site, site, depot].entries()) {

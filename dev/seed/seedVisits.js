@@ -1,7 +1,9 @@
 import {approveRequest} from '../../test/factories/approvals.js';
 import {checkAtGate, createPairedKiosk} from '../../test/factories/gate.js';
-import {bookVisit, createVisitor, getVisit} from '../../test/factories/visits.js';
+import {bookVisit, createVisitor, getVisit, submitGovId} from '../../test/factories/visits.js';
+import {drawDocument} from '../../test/idDocuments/drawDocument.js';
 import {unwrapBody} from '../../test/support/apiClient.js';
+import {SILHOUETTE_JPEG} from '../standIns/silhouetteJpeg.js';
 import {UNVERIFIED_VISITOR, VISITORS} from './demoPeople.js';
 
 /** A plan with `gateCheck` arrives at its start; one with `hasLeft` checks out at its end. */
@@ -78,11 +80,24 @@ async function seedVisit(server, {calendar, organisation, securityOfficer}, kios
   await unwrapBody(host.api.post(`/visits/${id}/check-out`));
 }
 
+/** The surname on the scan differs from the profile's, so an admin has to review it. */
+async function createUnverifiedVisitor(server) {
+  const idNumber = 'P5172846';
+  const visitor = await createVisitor(server, {...UNVERIFIED_VISITOR, idStatus: null});
+  const scan = await drawDocument({
+    title: 'SPECIMEN PASSPORT',
+    fields: ['Surname: REID', 'Given names: SAMUEL', `Number: ${idNumber}`, 'Expiry: 30 JUN 2035'],
+    portrait: SILHOUETTE_JPEG,
+  });
+  await submitGovId(server, visitor, {status: 'manual_review', idNumber, images: [scan]});
+  return visitor;
+}
+
 export async function seedVisits(server, demo) {
   server.clock.setTime(demo.calendar.getInstant(-10, 9));
   const kiosk = await createPairedKiosk(server, demo.organisation);
   const visitors = [];
-  for (const profile of [...VISITORS, UNVERIFIED_VISITOR])
-    visitors.push(await createVisitor(server, profile));
+  for (const profile of VISITORS) visitors.push(await createVisitor(server, profile));
+  visitors.push(await createUnverifiedVisitor(server));
   for (const plan of listVisitPlans(demo, visitors)) await seedVisit(server, demo, kiosk, plan);
 }

@@ -2,7 +2,7 @@ import {MAX_FAILED_FACE_ATTEMPTS} from '@portico/domain/face';
 
 const PURPOSE_PHRASES = {
   enrol: {en: 'during face enrolment', es: 'durante el registro facial'},
-  attendance: {en: 'while marking attendance', es: 'al marcar la asistencia'},
+  attendance: {en: 'while marking attendance', es: 'al fichar'},
   gate: {en: 'at the gate', es: 'en el acceso'},
 };
 
@@ -78,7 +78,7 @@ export function describeWebcamRequest(person) {
       },
       es: {
         title: 'Solicitud de cámara web',
-        body: `${person.name} quiere marcar la asistencia con otra cámara web.`,
+        body: `${person.name} quiere fichar con otra cámara web.`,
       },
     },
   });

@@ -10,7 +10,7 @@ const TEXT_BUILDERS = {
     en: {title: 'Face enrolled', body: 'An admin allowed your enrolment. You can mark attendance.'},
     es: {
       title: 'Rostro registrado',
-      body: 'Un administrador permitió tu registro. Ya puedes marcar la asistencia.',
+      body: 'Un administrador permitió tu registro. Ya puedes fichar.',
     },
   }),
   'face.duplicate_refused': () => ({
@@ -30,7 +30,7 @@ const TEXT_BUILDERS = {
     },
     es: {
       title: 'Cámara web permitida',
-      body: 'Ya puedes marcar la asistencia con la cámara web que solicitaste.',
+      body: 'Ya puedes fichar con la cámara web que solicitaste.',
     },
   }),
   'face.webcam_refused': () => ({
@@ -47,7 +47,7 @@ const TEXT_BUILDERS = {
     },
     es: {
       title: 'Vuelve a registrar tu rostro',
-      body: 'Un administrador restableció tu rostro. Regístralo antes de volver a marcar la asistencia.',
+      body: 'Un administrador restableció tu rostro. Regístralo antes de volver a fichar.',
     },
   }),
   'face.reset_refused': () => ({

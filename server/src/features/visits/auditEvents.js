@@ -2,7 +2,7 @@ import {formatVisitTime} from './visitTexts.js';
 
 const VERBS = {
   cancelled: {en: 'Cancelled the visit', es: 'Canceló la visita'},
-  closed: {en: 'Closed the visit', es: 'Cerró la visita'},
+  closed: {en: 'Closed the visit', es: 'Finalizó la visita'},
   checked_out: {en: 'Checked out the visitor', es: 'Registró la salida del visitante'},
 };
 

@@ -33,7 +33,7 @@ export const OUTCOME_TEXTS = {
     },
     es: {
       title: 'Visita aprobada',
-      advice: `Muestra esta tarjeta QR en la entrada y mira a la cámara. Sirve desde ${ENTRY_LEAD_MINUTES} minutos antes del inicio.`,
+      advice: `Muestra esta tarjeta QR en el acceso y mira a la cámara. Sirve desde ${ENTRY_LEAD_MINUTES} minutos antes del inicio.`,
     },
   },
   rejected: {

@@ -77,7 +77,7 @@ test.each([
 
 test.each([
   ['Attempts', /^Gate · /],
-  ['Locked', /^Employee · /],
+  ['Locked faces', /^Employee · /],
   ['Duplicates', /^91% match · /],
   ['Webcams', /^HD Pro Webcam C920 · /],
   ['Re-enrolment', /^Face enrolled · /],

@@ -70,7 +70,7 @@ export const approvals = {
   },
   chains: {
     title: 'Approval chains',
-    subtitle: 'Choose who approves each kind of request, in up to three levels.',
+    subtitle: 'Choose who approves each kind of request, in up to three levels',
     rulesTitle: 'How a chain works',
     rules: {
       anyOne: 'Any one person on a level can pass it. A rejection ends the request.',

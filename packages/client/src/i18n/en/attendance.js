@@ -129,6 +129,7 @@ export const attendance = {
     browserLocationHelp: 'Allow location in this site’s settings, next to the address bar.',
   },
   month: {
+    subtitle: 'Your days and hours, month by month',
     calendar: 'Calendar',
     hours: 'Hours worked',
     hoursPerDay: 'Hours per day',
@@ -160,7 +161,7 @@ export const attendance = {
     emptyMessage: 'People appear here when an admin makes you their manager.',
   },
   sheet: {
-    subtitle: 'Everyone’s days and hours. Open a day to see its punches.',
+    subtitle: 'Everyone’s days and hours, with each day’s punches',
     period: 'Period',
     filterTitle: 'Filters',
     periods: {day: 'Day', month: 'Month'},

@@ -8,6 +8,7 @@ export const leave = {
   halfDay: 'Half day',
   inHalfDays: '{{total}} in half days',
   balance: {
+    loadFailed: 'Your balances didn’t load.',
     ofYearly: 'of {{yearly}} left',
     pending: '{{days}} pending',
     summary: '{{name}}: {{remaining}} of {{yearly}} days left',

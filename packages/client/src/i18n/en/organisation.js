@@ -25,7 +25,8 @@ export const organisation = {
   },
   setup: {
     title: 'Set up {{name}}',
-    subtitle: 'A few steps and your team can check in.',
+    subtitle: 'A few steps and your team can check in',
+    next: 'Next: {{title}}',
     progress: '{{done}} of {{total}} done',
     complete: 'All set up',
     steps: {

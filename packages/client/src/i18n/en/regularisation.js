@@ -1,6 +1,6 @@
 export const regularisation = {
   title: 'Regularise',
-  subtitle: 'Correct a missing or wrong punch from the past 30 days.',
+  subtitle: 'Correct a missing or wrong punch from the past 30 days',
   action: 'Regularise',
   actionFor: 'Regularise {{date}}',
   newRequest: 'New request',

@@ -3,12 +3,12 @@ export const security = {
   subtitle: 'Failed face checks and open decisions',
   tabs: {
     attempts: 'Attempts',
-    locks: 'Locked',
+    locks: 'Locked faces',
     duplicates: 'Duplicates',
     webcams: 'Webcams',
     resets: 'Re-enrolment',
     idReviews: 'ID reviews',
-    blocks: 'Blocked',
+    blocks: 'Blocked visitors',
   },
   descriptions: {
     locks: 'Five failed face checks in an hour lock a person until you unlock them.',

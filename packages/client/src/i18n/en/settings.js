@@ -32,7 +32,7 @@ export const settings = {
     },
   },
   privacy: 'Privacy',
-  faceConsent: 'Face data and consent',
+  faceConsent: 'Face and consent',
   faceConsentHint: 'See what is stored, or withdraw your consent',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',

@@ -21,7 +21,7 @@ export const approvals = {
     view: 'Mostrar',
     views: {pending: 'En espera', decided: 'Ya decididas'},
     overdue: 'Con retraso',
-    idNotVerified: 'Documento no verificado',
+    idNotVerified: 'Documento sin verificar',
     emptyTitle: 'Todo al día',
     emptyMessages: {
       leave: 'Aquí aparecerán los permisos que necesiten tu decisión.',
@@ -70,7 +70,7 @@ export const approvals = {
   },
   chains: {
     title: 'Cadenas de aprobación',
-    subtitle: 'Elige quién aprueba cada tipo de solicitud, con un máximo de tres niveles.',
+    subtitle: 'Elige quién aprueba cada tipo de solicitud, con un máximo de tres niveles',
     rulesTitle: 'Cómo funciona una cadena',
     rules: {
       anyOne: 'Basta una persona del nivel para superarlo. Un rechazo pone fin a la solicitud.',

@@ -45,7 +45,7 @@ export const attendance = {
     },
     held: {
       title: 'Tu registro está en revisión',
-      message: 'Podrás fichar cuando un administrador lo autorice.',
+      message: 'Podrás fichar cuando un administrador lo permita.',
     },
     locked: {
       title: 'Verificación facial bloqueada',
@@ -64,7 +64,7 @@ export const attendance = {
     setup: {title: 'Termina de configurar {{name}}', action: 'Seguir configurando'},
   },
   mark: {
-    title: 'Marcar asistencia',
+    title: 'Fichar',
     locating: 'Comprobando tu ubicación',
     locatingMessage: 'Tienes que estar en una de las sedes de tu organización.',
     choice: {
@@ -82,7 +82,7 @@ export const attendance = {
       inMessage: 'Que tengas un buen día, {{name}}.',
       outMessage: 'Has trabajado {{duration}}. Hasta pronto, {{name}}.',
       face: 'Rostro confirmado',
-      faceDetail: 'La foto en directo coincide con tu perfil',
+      faceDetail: 'La foto en vivo coincide con tu perfil',
       location: 'Dentro del área de la sede',
       locationDetail: 'A {{distance}} de {{siteName}}',
     },
@@ -129,6 +129,7 @@ export const attendance = {
       'Permite la ubicación en los ajustes del sitio, junto a la barra de direcciones.',
   },
   month: {
+    subtitle: 'Tus días y tus horas, mes a mes',
     calendar: 'Calendario',
     hours: 'Horas trabajadas',
     hoursPerDay: 'Horas por día',
@@ -160,7 +161,7 @@ export const attendance = {
     emptyMessage: 'Verás aquí a quienes te tengan como responsable.',
   },
   sheet: {
-    subtitle: 'Los días y las horas de todos. Abre un día para ver sus fichajes.',
+    subtitle: 'Los días y las horas de todos, con sus fichajes',
     period: 'Periodo',
     filterTitle: 'Filtros',
     periods: {day: 'Día', month: 'Mes'},

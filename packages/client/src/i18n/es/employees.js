@@ -21,7 +21,7 @@ export const employees = {
     admin: 'Administrador',
   },
   faceStatuses: {
-    none: 'Sin rostro registrado',
+    none: 'Rostro sin registrar',
     enrolled: 'Rostro registrado',
     locked: 'Rostro bloqueado',
   },

@@ -7,7 +7,7 @@ export const face = {
     purpose: {
       title: 'Para qué sirve',
       employee:
-        'Para confirmar que eres tú al marcar la asistencia en {{organisation}} y que nadie más ha registrado allí tu rostro.',
+        'Para confirmar que eres tú al fichar en {{organisation}} y que nadie más ha registrado allí tu rostro.',
       visitor: 'Para compararte con tu documento y confirmar que eres tú en el acceso.',
     },
     storage: {
@@ -140,7 +140,7 @@ export const face = {
   outcomes: {
     enrolled: {
       title: 'Rostro registrado',
-      employee: 'Ya puedes marcar la asistencia con solo mirar a la cámara.',
+      employee: 'Ya puedes fichar con solo mirar a la cámara.',
       visitor: 'El acceso te reconocerá cuando llegues.',
       live: {title: 'Fotos en vivo confirmadas', message: 'Las tres superaron la comprobación'},
       stored: {title: 'Guardado con cifrado', message: 'Puedes retirarlo en Ajustes'},
@@ -190,7 +190,7 @@ export const face = {
       title: 'Cámara web no permitida',
       message: 'Usa tu teléfono o el dispositivo con el que te registraste.',
     },
-    request: 'Pedir permiso',
+    request: 'Pedir que se permita',
   },
   settings: {
     title: 'Rostro y consentimiento',

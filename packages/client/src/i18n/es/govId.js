@@ -36,7 +36,7 @@ export const govId = {
     useCamera: 'Usar la cámara',
     chooseFile: 'Elegir un archivo',
     guide: 'Encaja todo el documento dentro del marco.',
-    takePhoto: 'Hacer la foto',
+    takePhoto: 'Hacer foto',
     preview: 'Vista de la cámara',
     cameraMessage:
       'Portico necesita la cámara para escanear tu documento. Permítela en los ajustes del teléfono.',

@@ -8,6 +8,7 @@ export const leave = {
   halfDay: 'Medio día',
   inHalfDays: '{{total}} en medios días',
   balance: {
+    loadFailed: 'No se cargaron tus saldos.',
     ofYearly: 'de {{yearly}}',
     pending: '{{days}} en espera',
     summary: '{{name}}: quedan {{remaining}} de {{yearly}} días',

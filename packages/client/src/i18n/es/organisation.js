@@ -15,9 +15,9 @@ export const organisation = {
     tempLimitHint: 'El acceso se deniega a quien supere esta temperatura.',
   },
   code: {
-    title: 'Para que te encuentren las visitas',
-    message: 'Las visitas reservan con este código. El enlace lo rellena por ellas.',
-    label: 'Código de organización',
+    title: 'Para que te encuentren los visitantes',
+    message: 'Los visitantes reservan con este código. El enlace ya lo incluye.',
+    label: 'Código de la organización',
     link: 'Enlace de reserva',
     share: 'Compartir enlace de reserva',
     qrLabel: 'Código QR del enlace de reserva',
@@ -25,7 +25,8 @@ export const organisation = {
   },
   setup: {
     title: 'Configura {{name}}',
-    subtitle: 'Unos pasos y tu equipo podrá fichar.',
+    subtitle: 'Unos pasos y tu equipo podrá fichar',
+    next: 'Siguiente: {{title}}',
     progress: '{{done}} de {{total}} completados',
     complete: 'Todo listo',
     steps: {
@@ -43,7 +44,7 @@ export const organisation = {
       },
       hasKiosk: {
         title: 'Vincula un quiosco de acceso',
-        subtitle: 'Cualquier tableta, móvil u ordenador con cámara',
+        subtitle: 'Cualquier tableta, teléfono u ordenador con cámara',
       },
       hasEnrolledFace: {
         title: 'Registra tu rostro',

@@ -1,5 +1,5 @@
 export const overview = {
-  updatesLive: 'en tiempo real',
+  updatesLive: 'se actualiza en directo',
   invite: 'Invitar empleados',
   checkedIn: 'Han fichado',
   ofEmployees_one: 'de 1 empleado',
@@ -39,7 +39,7 @@ export const overview = {
     duplicate: {
       count_one: '1 rostro duplicado',
       count_other: '{{count}} rostros duplicados',
-      hint: 'Autoriza o rechaza el registro',
+      hint: 'Permite o rechaza el registro',
     },
     id_review: {
       count_one: '1 documento por revisar',
@@ -52,8 +52,8 @@ export const overview = {
       hint: 'Necesario para registrarse de nuevo',
     },
     webcam: {
-      count_one: '1 cámara web por autorizar',
-      count_other: '{{count}} cámaras web por autorizar',
+      count_one: '1 cámara web por revisar',
+      count_other: '{{count}} cámaras web por revisar',
       hint: 'Para fichar desde otro ordenador',
     },
     deletion_request: {

@@ -1,6 +1,6 @@
 export const regularisation = {
   title: 'Regularizar',
-  subtitle: 'Corrige un fichaje olvidado o erróneo de los últimos 30 días.',
+  subtitle: 'Corrige un fichaje olvidado o erróneo de los últimos 30 días',
   action: 'Regularizar',
   actionFor: 'Regularizar {{date}}',
   newRequest: 'Nueva solicitud',

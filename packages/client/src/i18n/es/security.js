@@ -3,12 +3,12 @@ export const security = {
   subtitle: 'Verificaciones fallidas y decisiones pendientes',
   tabs: {
     attempts: 'Intentos',
-    locks: 'Bloqueos',
+    locks: 'Rostros bloqueados',
     duplicates: 'Duplicados',
     webcams: 'Cámaras web',
     resets: 'Nuevo registro',
     idReviews: 'Documentos',
-    blocks: 'Vetados',
+    blocks: 'Visitantes bloqueados',
   },
   descriptions: {
     locks:
@@ -16,7 +16,7 @@ export const security = {
     duplicates:
       'Estos rostros se parecen al de un compañero. Permítelos solo si son dos personas distintas.',
     webcams:
-      'Una cámara web permitida pasa una prueba de vida menos estricta. Permite solo equipos de confianza.',
+      'Una cámara web permitida pasa una prueba de vida menos estricta. Permite solo ordenadores de confianza.',
     resets: 'Un empleado solo puede registrar un rostro nuevo cuando restableces el anterior.',
   },
   empty: {
@@ -77,7 +77,7 @@ export const security = {
     allowDuplicate: {
       label: 'Permitir',
       title: '¿Permitir este rostro para {{name}}?',
-      message: 'Dos personas tan parecidas podrían marcar la asistencia la una por la otra.',
+      message: 'Dos personas tan parecidas podrían fichar la una por la otra.',
       done: 'Registro permitido',
     },
     refuseDuplicate: {
@@ -90,21 +90,22 @@ export const security = {
     allowWebcam: {
       label: 'Permitir',
       title: '¿Permitir esta cámara web a {{name}}?',
-      message: 'Sus verificaciones en ese equipo usarán el ajuste menos estricto para cámaras web.',
+      message:
+        'Sus verificaciones en ese ordenador usarán el ajuste menos estricto para cámaras web.',
       done: 'Cámara web permitida',
     },
     refuseWebcam: {
       label: 'Rechazar',
       title: '¿Rechazar esta cámara web a {{name}}?',
       message:
-        'Sus verificaciones en ese equipo usarán el ajuste estricto, que muchas cámaras web no superan.',
+        'Sus verificaciones en ese ordenador usarán el ajuste estricto, que muchas cámaras web no superan.',
       done: 'Cámara web rechazada',
     },
     reset: {
-      label: 'Restablecer',
+      label: 'Restablecer rostro',
       title: '¿Restablecer el rostro de {{name}}?',
       message:
-        'Se eliminan su retrato, su plantilla y sus cámaras web permitidas. No podrá marcar la asistencia hasta que vuelva a registrarse.',
+        'Se eliminan su retrato, su plantilla y sus cámaras web permitidas. No podrá fichar hasta que vuelva a registrarse.',
       done: 'Rostro restablecido',
     },
     refuseReset: {

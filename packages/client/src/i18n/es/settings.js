@@ -32,7 +32,7 @@ export const settings = {
     },
   },
   privacy: 'Privacidad',
-  faceConsent: 'Datos faciales y consentimiento',
+  faceConsent: 'Rostro y consentimiento',
   faceConsentHint: 'Consulta qué se guarda o retira tu consentimiento',
   signOut: 'Cerrar sesión',
   signOutTitle: '¿Cerrar sesión?',

@@ -47,7 +47,7 @@ export const visits = {
     approved: {
       label: 'Aprobada',
       title: 'Tu visita está aprobada',
-      message: 'Ese día, muestra tu tarjeta QR en la entrada a partir de las {{time}}.',
+      message: 'Ese día, muestra tu tarjeta QR en el acceso a partir de las {{time}}.',
     },
     rejected: {
       label: 'Rechazada',
@@ -91,7 +91,7 @@ export const visits = {
       booking: 'Reserva',
     },
     faceTitle: 'Registra tu rostro',
-    faceMessage: 'Así te reconocen en la entrada y no haces cola en recepción.',
+    faceMessage: 'Así te reconocen en el acceso y no haces cola en recepción.',
   },
   profile: {
     newTitle: 'Perfil de visitante',
@@ -149,12 +149,12 @@ export const visits = {
   },
   card: {
     title: 'Tarjeta de visitante',
-    qrLabel: 'Código QR para la entrada',
+    qrLabel: 'Código QR para el acceso',
     entryFrom: 'Desde',
     validUntil: 'Hasta',
-    hint: 'Muéstrala en la entrada y mira a la cámara. Funciona sin conexión.',
+    hint: 'Muéstrala en el acceso y mira a la cámara. Funciona sin conexión.',
     browserHint:
-      'Sube el brillo, muéstrala en la entrada y mira a la cámara. También la tienes en tu correo.',
+      'Sube el brillo, muéstrala en el acceso y mira a la cámara. También la tienes en tu correo.',
     unavailableTitle: 'Esta visita no tiene tarjeta QR',
     unavailableMessage:
       'La tarjeta solo es válida mientras la visita está aprobada y no ha terminado.',
@@ -203,7 +203,7 @@ export const visits = {
       },
       present: {
         title: 'No hay visitantes en la sede',
-        message: 'Los visitantes aparecen aquí cuando pasan la entrada.',
+        message: 'Los visitantes aparecen aquí cuando pasan el acceso.',
       },
       past: {
         title: 'No hay visitas pasadas',

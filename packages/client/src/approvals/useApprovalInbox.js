@@ -18,6 +18,8 @@ export function useApprovalInbox(chosenSubject) {
     {mapItem: describeInboxItem},
   );
 
+  const describeTotal = count =>
+    count > 0 ? t('approvals.waiting', {count}) : t('approvals.nothingWaiting');
   const emptyStates = {
     pending: {
       illustration: 'approvals',
@@ -44,10 +46,7 @@ export function useApprovalInbox(chosenSubject) {
       label: t(`approvals.inbox.views.${value}`),
     })),
     setView,
-    summaryText:
-      counts.total > 0
-        ? t('approvals.waiting', {count: counts.total})
-        : t('approvals.nothingWaiting'),
+    summaryText: countsQuery.data && describeTotal(counts.total),
     list: {...list, refresh: () => Promise.all([list.refresh(), countsQuery.refetch()])},
     emptyState: emptyStates[view],
   };

@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useTodayActivityCount} from '../activities/index.js';
 import {usePendingApprovalCount} from '../approvals/index.js';
 
+const UNKNOWN_COUNT_TEXT = '–';
+
 export function useHomeStats() {
   const {t} = useTranslation();
   const approvalCount = usePendingApprovalCount();
@@ -12,14 +14,14 @@ export function useHomeStats() {
       icon: 'check-decagram-outline',
       tone: 'warning',
       label: t('attendance.home.toApprove'),
-      value: approvalCount,
+      value: approvalCount ?? UNKNOWN_COUNT_TEXT,
     },
     {
       screen: 'Activities',
       icon: 'clipboard-text-outline',
       tone: 'accent',
       label: t('attendance.home.activities'),
-      value: activityCount,
+      value: activityCount ?? UNKNOWN_COUNT_TEXT,
     },
   ];
 }

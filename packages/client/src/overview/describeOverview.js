@@ -47,13 +47,9 @@ function describeAttentionItem({kind, count, personName, purpose, at}) {
 
 function summariseAttention(items) {
   if (items.length === 0) return i18n.t('overview.allClear');
-  const summary = items
-    .slice(0, MAX_SUMMARISED_ITEM_COUNT)
-    .map(item => item.title)
-    .join(', ');
   return items.length > MAX_SUMMARISED_ITEM_COUNT
-    ? i18n.t('overview.andMore', {items: summary})
-    : summary;
+    ? i18n.t('overview.andMore', {items: items[0].title})
+    : items.map(item => item.title).join(', ');
 }
 
 function listStats(overview, attentionItems, siteId) {

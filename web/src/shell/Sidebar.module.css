@@ -7,7 +7,7 @@
 
 .scroller {
   flex: 1;
-  padding: 0.25rem 0.875rem 0.75rem;
+  padding: 0.25rem 0.875rem;
   overflow-y: auto;
   scrollbar-width: thin;
 }
@@ -19,7 +19,7 @@
 }
 
 .sectionTitle {
-  margin: 1rem 0.75rem 0.25rem;
+  margin: 0.5rem 0.75rem 0.125rem;
   color: var(--portico-text-secondary);
   font: var(--portico-type-caption);
 }
@@ -43,7 +43,16 @@
 
 @media (pointer: fine) {
   .item {
-    min-height: 2.5rem;
+    min-height: var(--item-height, 2.5rem);
+  }
+
+  /* An admin's menu, with its longest group open, fits a window 900 px high. */
+  .scroller:has(.group) {
+    --item-height: clamp(2rem, 4dvh, 2.5rem);
+  }
+
+  .group {
+    --item-height: clamp(1.75rem, 3.3dvh, 2.25rem);
   }
 }
 

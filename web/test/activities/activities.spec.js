@@ -77,7 +77,7 @@ test('sends a queued activity when the connection returns', async ({page}) => {
 
   await goOnline(page);
 
-  await expect(page.getByText('Recorded offline')).toBeVisible();
+  await expect(page.getByText('Recorded offline · Today')).toBeVisible();
 });
 
 test('sends a queued activity with its photo after a reload', async ({page}) => {

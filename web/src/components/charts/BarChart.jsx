@@ -8,7 +8,7 @@ const MAX_LABELLED_BAR_COUNT = 14;
 const getValue = (bar, {key}) => bar.values[key] ?? 0;
 
 /** Stacked bars. The first series is at the bottom and gives the default `valueLabel`. */
-export function BarChart({label, series, bars, height = 150}) {
+export function BarChart({label, series, bars, minHeight = 150}) {
   const getTotal = bar => series.reduce((total, entry) => total + getValue(bar, entry), 0);
   const maxTotal = Math.max(...bars.map(getTotal)) || 1;
 
@@ -27,7 +27,7 @@ export function BarChart({label, series, bars, height = 150}) {
     >
       {bars.map(bar => (
         <div key={bar.key} className={classes.bar} role="img" title={describeBar(bar)}>
-          <div className={classes.stack} style={{'--height': `${height}px`}}>
+          <div className={classes.stack} style={{'--min-height': `${minHeight}px`}}>
             {series
               .filter(entry => getValue(bar, entry) > 0)
               .map(entry => (
@@ -36,7 +36,7 @@ export function BarChart({label, series, bars, height = 150}) {
                   className={classes.segment}
                   style={{
                     ...getToneStyle(entry.tone),
-                    height: (getValue(bar, entry) / maxTotal) * height,
+                    flexGrow: getValue(bar, entry) / maxTotal,
                   }}
                 />
               ))}

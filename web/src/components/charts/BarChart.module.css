@@ -1,5 +1,6 @@
 .chart {
   display: flex;
+  flex-grow: 1;
   container-type: inline-size;
   color: var(--portico-text-secondary);
   font: var(--portico-type-caption);
@@ -18,15 +19,16 @@
 .stack {
   display: flex;
   flex-direction: column-reverse;
+  flex-grow: 1;
   align-items: center;
   gap: 2px;
   width: 100%;
-  height: calc(var(--height) + 1.75rem);
+  min-height: calc(var(--min-height) + 1.75rem);
   border-bottom: 1px solid var(--portico-border);
 }
 
+/* Flex-grow values that sum to less than 1 take only that fraction of the free height. */
 .segment {
-  flex: none;
   width: min(64%, 2.75rem);
   min-height: 3px;
   background: var(--tone);

@@ -27,3 +27,8 @@
   flex: 1 1 11rem;
   min-width: 0;
 }
+
+/* A short title without a description leaves room for the action beside it. */
+.titles:has(> :only-child) {
+  flex-basis: auto;
+}

@@ -2,9 +2,5 @@ import classes from './grids.module.css';
 
 /** Two cards in the columns of a SplitLayout, stretched to the same height. */
 export function CardPair({children}) {
-  return (
-    <div className={classes.split} style={{alignItems: 'stretch'}}>
-      {children}
-    </div>
-  );
+  return <div className={classes.split}>{children}</div>;
 }

@@ -48,7 +48,7 @@
   }
 
   .actions,
-  .actions > :global(.mantine-Button-root) {
+  .actions > * {
     flex-grow: 1;
   }
 }

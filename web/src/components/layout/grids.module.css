@@ -1,7 +1,6 @@
 .split {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-items: start;
   gap: 1rem;
 }
 

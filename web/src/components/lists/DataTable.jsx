@@ -5,7 +5,8 @@ import {RowTarget} from './RowTarget.jsx';
 
 /**
  * A table of a `usePagedList` result (`list`) or of an array (`items`). Where it is narrow each
- * row becomes a block, titled by the first column, with the 'actions' column at its top right.
+ * row becomes a block, titled by the first column, with the 'actions' column at its top right
+ * and the `isFigure` columns side by side.
  */
 export function DataTable({
   label,
@@ -43,12 +44,13 @@ export function DataTable({
                     {titleColumn.render(item)}
                   </RowTarget>
                 </td>
-                {otherColumns.map(({key, header, align, render}) => (
+                {otherColumns.map(({key, header, align, isFigure, render}) => (
                   <td
                     key={key}
                     role="cell"
                     className={key === 'actions' ? classes.actionsCell : classes.valueCell}
                     data-header={header}
+                    data-figure={isFigure}
                     style={{textAlign: align}}
                   >
                     <div>{render(item)}</div>

@@ -125,6 +125,20 @@
     text-align: end;
   }
 
+  .valueCell[data-figure] {
+    flex: 1 1 25%;
+    flex-direction: column;
+    align-items: center;
+    gap: 0;
+    padding-block: 0.375rem;
+    border-radius: 0.5rem;
+    background: var(--portico-background);
+  }
+
+  .valueCell[data-figure]::before {
+    max-width: none;
+  }
+
   .valueCell:has(> div:empty) {
     display: none;
   }

@@ -4,13 +4,23 @@
   gap: 0.5rem;
 }
 
+/* The padding keeps the focus outline inside the scroll area. */
+.chips[data-single-row] {
+  flex-wrap: nowrap;
+  margin: -0.25rem;
+  padding: 0.25rem;
+  overflow-x: auto;
+  white-space: nowrap;
+  scrollbar-width: none;
+}
+
 .chip {
   position: relative;
   display: inline-flex;
   align-items: center;
-  gap: 0.375rem;
+  gap: 0.25rem;
   min-height: 2.75rem;
-  padding: 0.25rem 0.875rem;
+  padding: 0.25rem 0.75rem;
   border: 1px solid var(--portico-border);
   border-radius: var(--portico-radius-control);
   background: var(--portico-surface);

@@ -1,5 +1,13 @@
 import {ChoiceChips} from './ChoiceChips.jsx';
 
 export function FilterChips({label, options, value, onChange}) {
-  return <ChoiceChips aria-label={label} options={options} value={value} onChange={onChange} />;
+  return (
+    <ChoiceChips
+      data-single-row
+      aria-label={label}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }

@@ -32,11 +32,13 @@
 }
 
 .count {
-  padding: 0.125rem 0.5rem;
+  min-width: 1.25rem;
+  padding: 0.125rem 0.375rem;
   border-radius: var(--portico-radius-pill);
-  background: var(--portico-primary-tint);
-  color: var(--portico-primary);
+  background: var(--portico-primary);
+  color: var(--portico-on-primary);
   font: var(--portico-type-small-label);
+  text-align: center;
 }
 
 .panel {
@@ -47,4 +49,12 @@
 
 .panel:not(:empty) {
   padding-top: 1rem;
+}
+
+@media (width < 36em) {
+  .tab {
+    flex-grow: 1;
+    padding-inline: 0.5rem;
+    font-size: 0.8125rem;
+  }
 }

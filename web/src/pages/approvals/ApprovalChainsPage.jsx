@@ -3,6 +3,7 @@ import {approvalsApi, listChainRules} from '@portico/client/approvals';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, IconDisc, Page, QueryView} from '../../components/index.js';
+import {NextSetupStep} from '../admin/organisation/NextSetupStep.jsx';
 import {ChainCard} from './ChainCard.jsx';
 import {ChainFormDialog} from './ChainFormDialog.jsx';
 
@@ -13,6 +14,7 @@ export function ApprovalChainsPage() {
 
   return (
     <Page title={t('approvals.chains.title')} subtitle={t('approvals.chains.subtitle')}>
+      <NextSetupStep screen="ApprovalChains" />
       <QueryView query={query}>
         {({items}) => (
           <SimpleGrid cols={{base: 1, lg: 3}} spacing="lg">

@@ -5,6 +5,7 @@ export function getShiftColumns(t) {
   const timeColumns = ['checkIn', 'checkOut', 'worked'].map(key => ({
     key,
     header: t(`attendance.${key}`),
+    isFigure: true,
     render: day => day.hasCheckIn && day.shift[key],
   }));
   return [

@@ -1,4 +1,3 @@
-import {Skeleton} from '@mantine/core';
 import {describeBalance, useLeaveDashboard} from '@portico/client/leave';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {
   PagedList,
   SplitLayout,
   StatGrid,
+  StatGridSkeleton,
 } from '../../components/index.js';
 import {QueueItemList} from '../offline/QueueItemList.jsx';
 import {BalanceCard} from './BalanceCard.jsx';
@@ -36,7 +36,14 @@ export function LeavePage() {
         />
       }
     >
-      {!balances && balancesQuery.isFetching && <Skeleton height={132} radius="lg" />}
+      {!balances && balancesQuery.isFetching && <StatGridSkeleton cardCount={3} />}
+      {!balances && balancesQuery.isError && (
+        <Notice
+          tone="warning"
+          message={t('leave.balance.loadFailed')}
+          action={{label: t('common.retry'), onClick: calendar.refetch}}
+        />
+      )}
       {balances?.length === 0 && <Notice message={t('leave.balance.none')} />}
       {balances?.length > 0 && (
         <StatGrid>

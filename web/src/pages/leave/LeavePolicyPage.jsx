@@ -11,7 +11,7 @@ export function LeavePolicyPage() {
   const organisationQuery = organisationApi.useGetOrganisationQuery();
   return (
     <Page title={t('leave.policy.title')} subtitle={t('leave.policy.subtitle')}>
-      <SimpleGrid cols={{base: 1, lg: 2}} spacing="lg">
+      <SimpleGrid cols={{base: 1, lg: 2}} spacing="lg" style={{alignItems: 'start'}}>
         <Stack>
           <LeaveTypesCard />
           <Card title={t('leave.policy.tabs.week')}>

@@ -5,7 +5,9 @@ import {
   ActionButton,
   BarChart,
   Card,
+  CardPair,
   ChartLegend,
+  DashboardSkeleton,
   EmptyState,
   Page,
   QueryView,
@@ -14,7 +16,6 @@ import {
   StatCard,
   StatGrid,
 } from '../../components/index.js';
-import {CardPair} from '../../components/layout/CardPair.jsx';
 import {getPath} from '../../routing/getPath.js';
 import {useScreenParams} from '../../routing/useScreenParams.js';
 import {InvitationDialog} from '../admin/employees/InvitationDialog.jsx';
@@ -52,7 +53,7 @@ export function OverviewPage() {
           <SetupStepsCard />
         </SplitLayout>
       )}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {() => (
           <>
             <StatGrid>

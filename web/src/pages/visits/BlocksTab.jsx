@@ -16,7 +16,7 @@ export function BlocksTab() {
   function renderUnblockButton(block) {
     return (
       <ActionButton
-        variant="default"
+        variant="light"
         size="sm"
         label={t('visits.blocks.unblock')}
         aria-label={t('visits.blocks.unblockNamed', {name: block.visitorName})}

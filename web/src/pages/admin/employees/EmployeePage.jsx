@@ -15,6 +15,7 @@ import {
 } from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
 import {EditEmployeeButton} from './EditEmployeeButton.jsx';
+import {EmployeeMonth} from './EmployeeMonth.jsx';
 
 export function EmployeePage() {
   const {t} = useTranslation();
@@ -63,6 +64,7 @@ export function EmployeePage() {
           </SplitLayout>
         )}
       </QueryView>
+      {employee?.active && <EmployeeMonth personId={employee.id} />}
       <ConfirmDialog confirmation={access.confirmation} />
       <ConfirmDialog confirmation={faceReset} />
     </Page>

@@ -13,6 +13,7 @@ import {
   UnderlineTabs,
 } from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
+import {NextSetupStep} from '../organisation/NextSetupStep.jsx';
 import {EmployeeTable} from './EmployeeTable.jsx';
 import {InvitationDialog} from './InvitationDialog.jsx';
 import {InvitationTable} from './InvitationTable.jsx';
@@ -46,6 +47,7 @@ export function EmployeesPage() {
         </>
       }
     >
+      <NextSetupStep screen="Employees" />
       {directory.needsFirstEmployee && (
         <Card>
           <EmptyState {...directory.firstEmployeeState} action={inviteAction} />

@@ -18,7 +18,7 @@ export function SetupStepsCard() {
           <Progress value={doneFraction * 100} color={tone} aria-label={progressText} />
           <RowList>
             {steps.map(({key, screen, isDone, ...row}) => (
-              <ListRow key={key} to={getPath(screen)} {...row} />
+              <ListRow key={key} to={getPath(screen, {from: 'setup'})} {...row} />
             ))}
           </RowList>
         </Card>

@@ -28,6 +28,11 @@ function renderDescription({description, comment}) {
   );
 }
 
+/** The subject of an invitation is an email address, which has no break opportunity. */
+function renderSubject({subjectName}) {
+  return subjectName && <span style={{overflowWrap: 'anywhere'}}>{subjectName}</span>;
+}
+
 function renderActor({actorName, actorIcon, actorText}) {
   return (
     <Group gap="sm" wrap="nowrap">
@@ -45,9 +50,9 @@ export function AuditLogPage() {
   const {t} = useTranslation();
   const {list, search, fromFilter, toFilter, isFiltered, clearFilters, emptyState} = useAuditLog();
   const columns = [
-    {key: 'event', header: t('audit.columns.event'), width: '42%', render: renderDescription},
-    {key: 'subject', header: t('audit.columns.subject'), render: event => event.subjectName},
-    {key: 'actor', header: t('audit.columns.actor'), render: renderActor},
+    {key: 'event', header: t('audit.columns.event'), render: renderDescription},
+    {key: 'subject', header: t('audit.columns.subject'), width: '22%', render: renderSubject},
+    {key: 'actor', header: t('audit.columns.actor'), width: '20%', render: renderActor},
     {key: 'time', header: t('audit.columns.time'), width: '10rem', render: event => event.timeText},
   ];
 

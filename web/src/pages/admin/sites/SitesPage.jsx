@@ -13,6 +13,7 @@ import {
   PersonLabel,
   StatusChip,
 } from '../../../components/index.js';
+import {NextSetupStep} from '../organisation/NextSetupStep.jsx';
 import {SiteDialog} from './SiteDialog.jsx';
 
 function renderSiteLabel({icon, tone, name, coordinatesText}) {
@@ -67,6 +68,7 @@ export function SitesPage() {
       subtitle={t('sites.subtitle')}
       actions={list.items.length > 0 && <ActionButton {...addAction} />}
     >
+      <NextSetupStep screen="Sites" />
       <Card>
         <DataTable
           label={t('navigation.screens.Sites')}

@@ -8,6 +8,7 @@ import {
   Page,
   QueryView,
   RowList,
+  SplitLayout,
   StatusChip,
 } from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
@@ -15,6 +16,7 @@ import {useScreenParams} from '../../../routing/useScreenParams.js';
 import {PunchesCard} from '../PunchesCard.jsx';
 import {ShiftFigures} from '../ShiftFigures.jsx';
 import {DayActions} from './DayActions.jsx';
+import {MonthCalendarCard} from './MonthCalendarCard.jsx';
 
 export function AttendanceDayPage() {
   const {t} = useTranslation();
@@ -24,15 +26,10 @@ export function AttendanceDayPage() {
   const backTo = params.personId ? getPath(listScreen, {date}) : getPath('Attendance', {month});
 
   return (
-    <Page
-      title={title}
-      backTo={backTo}
-      actions={day && <DayActions day={day} month={month} />}
-      isNarrow
-    >
+    <Page title={title} backTo={backTo} actions={day && <DayActions day={day} month={month} />}>
       <QueryView query={query}>
         {() => (
-          <>
+          <SplitLayout aside={<MonthCalendarCard month={month} personId={params.personId} />}>
             <Card
               title={day.person.name}
               description={day.caption}
@@ -51,7 +48,7 @@ export function AttendanceDayPage() {
                 </RowList>
               </Card>
             )}
-          </>
+          </SplitLayout>
         )}
       </QueryView>
     </Page>

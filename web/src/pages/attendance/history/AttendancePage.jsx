@@ -2,7 +2,7 @@ import {useAttendanceMonth} from '@portico/client/attendance';
 import {getCurrentMonth} from '@portico/client/format';
 import {useIsAdmin} from '@portico/client/session';
 import {useTranslation} from 'react-i18next';
-import {MonthSwitcher, Page, QueryView} from '../../../components/index.js';
+import {DashboardSkeleton, MonthSwitcher, Page, QueryView} from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
 import {useScreenParams} from '../../../routing/useScreenParams.js';
 import {MonthHistory} from './MonthHistory.jsx';
@@ -21,7 +21,7 @@ export function AttendancePage() {
   return (
     <Page
       title={t('navigation.screens.Attendance')}
-      subtitle={personId && person?.name}
+      subtitle={personId ? person?.name : t('attendance.month.subtitle')}
       backTo={personId && listPath}
       actions={
         <MonthSwitcher
@@ -31,7 +31,7 @@ export function AttendancePage() {
         />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {() => <MonthHistory history={history} personId={personId} />}
       </QueryView>
     </Page>

@@ -1,6 +1,6 @@
 import {Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
-import {DataTable, EmptyState} from '../../../components/index.js';
+import {DataTable} from '../../../components/index.js';
 import {getShiftColumns} from '../getShiftColumns.jsx';
 import {RegularisationDialog} from '../RegularisationDialog.jsx';
 import {RegulariseButton} from '../RegulariseButton.jsx';
@@ -43,13 +43,6 @@ export function DayTable({days, getDayPath}) {
         columns={columns}
         getKey={day => day.date}
         getRowLink={day => getDayPath(day.date)}
-        emptyState={
-          <EmptyState
-            illustration="calendar"
-            title={t('attendance.month.emptyTitle')}
-            message={t('attendance.month.emptyMessage')}
-          />
-        }
       />
       {dialog.subject && <RegularisationDialog draft={dialog.subject} onClose={dialog.close} />}
     </>

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {BarChart, Card, StatCard, StatGrid, StatusChip} from '../../../components/index.js';
-import {CardPair} from '../../../components/layout/CardPair.jsx';
+import {Card, CardPair, StatCard, StatGrid} from '../../../components/index.js';
 import {getPath} from '../../../routing/getPath.js';
 import {DayTable} from './DayTable.jsx';
+import {HoursCard} from './HoursCard.jsx';
 import {MonthCalendar} from './MonthCalendar.jsx';
 
 export function MonthHistory({history, personId}) {
@@ -17,20 +17,16 @@ export function MonthHistory({history, personId}) {
         ))}
       </StatGrid>
       <CardPair>
-        <Card
-          title={t('attendance.month.hours')}
-          description={history.averageText}
-          action={<StatusChip tone="primary" label={history.workedText} />}
-        >
-          <BarChart {...history.chart} height={200} />
-        </Card>
+        <HoursCard history={history} />
         <Card title={t('attendance.month.calendar')}>
           <MonthCalendar cells={history.cells} getDayPath={getDayPath} />
         </Card>
       </CardPair>
-      <Card title={t('attendance.month.days')}>
-        <DayTable days={history.rows} getDayPath={getDayPath} />
-      </Card>
+      {history.rows.length > 0 && (
+        <Card title={t('attendance.month.days')}>
+          <DayTable days={history.rows} getDayPath={getDayPath} />
+        </Card>
+      )}
     </>
   );
 }

@@ -49,7 +49,7 @@ export function HomePage() {
             title={t('attendance.home.recentHours')}
             action={<TextLink to={getPath('Attendance')}>{t('attendance.day.viewMonth')}</TextLink>}
           >
-            <BarChart {...today.chart} height={120} />
+            <BarChart {...today.chart} minHeight={120} />
           </Card>
         )}
       </SplitLayout>

@@ -15,6 +15,7 @@ import {
   SiteField,
   StatCard,
   StatGrid,
+  StatGridSkeleton,
   Toolbar,
   UnderlineTabs,
 } from '../../../components/index.js';
@@ -63,6 +64,7 @@ export function AttendanceSheetPage() {
 
   return (
     <Page title={title} subtitle={t('attendance.sheet.subtitle')} actions={actions}>
+      {!totals && sheet.list.isLoading && <StatGridSkeleton />}
       {totals && (
         <StatGrid>
           {totals.figures.map(({key, ...figure}) => (

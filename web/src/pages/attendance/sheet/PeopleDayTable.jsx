@@ -22,7 +22,7 @@ function renderSite({siteName, note}) {
 export function PeopleDayTable({label, list, emptyState, onCorrect}) {
   const {t} = useTranslation();
   const columns = [
-    getEmployeeColumn(t),
+    {...getEmployeeColumn(t), width: '32%'},
     ...getShiftColumns(t),
     {key: 'site', header: t('common.site'), render: renderSite},
   ];

@@ -1,14 +1,14 @@
 import {Image, Text} from '@mantine/core';
 import {useActivityPhoto} from '@portico/client/activities';
 import {useTranslation} from 'react-i18next';
-import {DetailRow, Dialog} from '../../components/index.js';
+import {DetailRow} from '../../components/index.js';
 
-export function ActivityDialog({activity, onClose}) {
+export function ActivityDetails({activity}) {
   const {t} = useTranslation();
   const photoUrl = useActivityPhoto(activity);
   const {title, note, detailRows} = activity;
   return (
-    <Dialog isOpen onClose={onClose} title={title} size="36rem">
+    <>
       {photoUrl && (
         <Image
           src={photoUrl}
@@ -22,6 +22,6 @@ export function ActivityDialog({activity, onClose}) {
       {detailRows.map(row => (
         <DetailRow key={row.label} {...row} />
       ))}
-    </Dialog>
+    </>
   );
 }

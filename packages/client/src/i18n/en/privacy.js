@@ -8,7 +8,7 @@ export const privacy = {
     hint: 'Remove your account, face data and personal details',
     confirmTitle: 'Delete your data?',
     employeeMessage:
-      'Your account, face data, photos and personal details are deleted for good when an admin confirms, or in {{days}} days. Attendance records stay, without your name. You can cancel until then.',
+      'Your account, face data, photos and personal details are deleted for good when an admin confirms, or in {{days}} days. Attendance records stay, without your name. You can cancel until then. Activities and leave drafts that haven’t been sent are discarded now.',
     adminMessage: 'If you are the only member, the organisation is closed too.',
     visitorMessage:
       'Your upcoming visits are cancelled. Your account, face data and ID details are deleted for good: now, or {{days}} days after you were last at a gate. An organisation that has blocked you keeps only a coded form of your ID number.',

@@ -8,7 +8,7 @@ export const privacy = {
     hint: 'Elimina tu cuenta, tus datos faciales y tus datos personales',
     confirmTitle: '¿Eliminar tus datos?',
     employeeMessage:
-      'Tu cuenta, tus datos faciales, tus fotos y tus datos personales se eliminan para siempre cuando un administrador lo confirme, o en {{days}} días. La asistencia se conserva sin tu nombre. Puedes cancelar hasta entonces.',
+      'Tu cuenta, tus datos faciales, tus fotos y tus datos personales se eliminan para siempre cuando un administrador lo confirme, o en {{days}} días. La asistencia se conserva sin tu nombre. Puedes cancelar hasta entonces. Las actividades y los borradores de permiso sin enviar se descartan ahora.',
     adminMessage: 'Si eres el único miembro, también se cierra la organización.',
     visitorMessage:
       'Tus próximas visitas se cancelan. Tu cuenta, tus datos faciales y los de tu documento se eliminan para siempre: ahora, o {{days}} días después de tu último paso por un acceso. Una organización que te haya bloqueado solo conserva una forma codificada de tu número de documento.',

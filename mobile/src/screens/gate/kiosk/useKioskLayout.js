@@ -14,7 +14,7 @@ const PHONE_SIZES = {
 };
 
 export function useKioskLayout() {
-  const {width, height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
@@ -23,6 +23,6 @@ export function useKioskLayout() {
     isTablet,
     visualSize: isLandscape
       ? Math.min(0.38 * width, 0.56 * height)
-      : Math.min(0.8 * width, 0.36 * height),
+      : Math.min(0.8 * width, (0.36 * height) / fontScale),
   };
 }

@@ -57,7 +57,7 @@ export function KioskScreen() {
       >
         <StepView kiosk={kiosk} />
       </KioskFrame>
-      <GuardSheet kiosk={kiosk} />
+      {kiosk.guardPanel.view && <GuardSheet kiosk={kiosk} />}
     </>
   );
 }

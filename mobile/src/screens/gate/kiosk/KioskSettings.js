@@ -1,17 +1,10 @@
-import {useKioskSettings} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  ChoiceChips,
-  ConfirmationSheet,
-  DetailRow,
-  Divider,
-} from '../../../components/index.js';
+import {Button, ChoiceChips, DetailRow, Divider} from '../../../components/index.js';
 import {ThermometerSettings} from './ThermometerSettings.js';
 
-export function KioskSettings({kiosk: {thermometer, guardPanel}}) {
+export function KioskSettings({kiosk: {thermometer, guardPanel}, settings}) {
   const {t} = useTranslation();
-  const {temperatureLimit, language, exit} = useKioskSettings();
+  const {temperatureLimit, language, exit} = settings;
   return (
     <>
       <ThermometerSettings thermometer={thermometer} />
@@ -34,7 +27,6 @@ export function KioskSettings({kiosk: {thermometer, guardPanel}}) {
         isCompact
         onPress={exit.open}
       />
-      <ConfirmationSheet confirmation={exit} />
     </>
   );
 }

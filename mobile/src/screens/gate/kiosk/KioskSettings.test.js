@@ -63,6 +63,16 @@ describe('guard PIN', () => {
     expect(screen.queryByText('Leave kiosk mode')).toBeNull();
   });
 
+  test('replaces the settings sheet with the exit confirmation', async () => {
+    await renderKiosk();
+    await openKioskSettings();
+
+    await pressButton('Leave kiosk mode');
+
+    expect(screen.getAllByTestId('bottom-sheet')).toHaveLength(1);
+    expect(screen.getByRole('button', {name: 'Leave'})).toBeOnTheScreen();
+  });
+
   test('leaves kiosk mode and gives up the token', async () => {
     const {kiosk} = await renderKiosk();
     await openKioskSettings();

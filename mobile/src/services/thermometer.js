@@ -21,8 +21,8 @@ function waitForSettledState(manager) {
   });
 }
 
-async function openManager(isPermitted) {
-  if (!isPermitted) throw new ClientError('BLUETOOTH_DENIED');
+async function openManager() {
+  if (!(await hasPermission('bluetooth'))) throw new ClientError('BLUETOOTH_DENIED');
   // A singleton. It is created this late because creating it makes iOS ask for the permission.
   const manager = new BleManager();
   const state = await waitForSettledState(manager);
@@ -31,7 +31,9 @@ async function openManager(isPermitted) {
 }
 
 async function findDevices() {
-  const manager = await openManager(await requestPermission('bluetooth'));
+  // The result is ignored: on iOS it is also false while Bluetooth is off.
+  await requestPermission('bluetooth');
+  const manager = await openManager();
   const devicesById = new Map();
   try {
     await new Promise((resolve, reject) => {
@@ -53,7 +55,7 @@ function decodeBase64(text) {
 }
 
 async function connect(deviceId, {onPayload, onDisconnect}) {
-  const manager = await openManager(await hasPermission('bluetooth'));
+  const manager = await openManager();
   const device = await manager.connectToDevice(deviceId);
   // Cancelling rejects if the link has already dropped.
   const disconnect = () => device.cancelConnection().catch(() => {});

@@ -32,6 +32,8 @@ export function QrCamera({onFrame, onError}) {
       device={device}
       outputs={[scannerOutput]}
       orientationSource="interface"
+      // Android's default SurfaceView does not support the rounded clip of the viewfinder.
+      implementationMode="compatible"
       onError={reportFailure}
       style={StyleSheet.absoluteFill}
     />

@@ -89,6 +89,10 @@
   scroll-margin-block: 0.5rem;
 }
 
+.group .item {
+  font-size: 0.8125rem;
+}
+
 .group svg {
   display: none;
 }

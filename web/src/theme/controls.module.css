@@ -101,8 +101,22 @@
   color: var(--menu-item-color, var(--portico-text));
 }
 
+/* The scroll padding keeps a focused field clear of the sticky header and footer. */
 .modal {
   border: 1px solid var(--portico-border);
+  scroll-padding-block: 6.5rem 8rem;
+}
+
+/* At phone width a dialog is a bottom sheet. */
+@media (width < 36em) {
+  .modal {
+    --mb-padding: 1rem;
+    position: absolute;
+    inset: auto 0 0;
+    max-height: calc(100dvh - 1rem);
+    border-end-start-radius: 0;
+    border-end-end-radius: 0;
+  }
 }
 
 .modalHeader {

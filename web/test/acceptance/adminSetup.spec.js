@@ -22,7 +22,6 @@ test('acceptance check 1: a new admin creates an organisation, a site and an app
   );
 
   await page.getByRole('link', {name: 'Add a site'}).click();
-  await page.getByRole('button', {name: 'Add site'}).click();
   await page.getByLabel('Site name').fill('North Office');
   await page.getByRole('button', {name: 'Use my location'}).click();
   await expect(page.getByLabel('Latitude')).toHaveValue('51.507400');

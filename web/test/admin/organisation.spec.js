@@ -1,5 +1,6 @@
 import {createEmployee, createOrganisation} from '../../../test/factories/accounts.js';
 import {checkPage, expect, pressDialogButton, test} from '../support/index.js';
+import {installShareSheet} from '../support/shareSheet.js';
 
 let organisation;
 
@@ -16,6 +17,24 @@ test('saves a temperature limit typed with a decimal comma', async ({page}) => {
   await expect(page.getByText('Changes saved')).toBeVisible();
   expect((await organisation.admin.api.get('/organisation')).body.tempLimitC).toBe(37.8);
   await checkPage(page, 'organisation');
+});
+
+test('shares the booking link where the browser has a share sheet', async ({page, server}) => {
+  const sharedTexts = await installShareSheet(page);
+  await page.reload();
+
+  await page.getByRole('button', {name: 'Share booking link'}).click();
+
+  await expect.poll(() => sharedTexts.join()).toContain(`${server.url}/visit/${organisation.code}`);
+});
+
+test('links a setup step to the next unfinished one', async ({page}) => {
+  await page.getByRole('link', {name: 'Setup steps'}).click();
+  await page.getByRole('link', {name: 'Invite your first employee'}).click();
+
+  await page.getByRole('link', {name: 'Continue setup'}).click();
+
+  await expect(page.getByRole('heading', {name: 'Approval chains'})).toBeVisible();
 });
 
 test('copies the booking link', async ({page, server, context}) => {

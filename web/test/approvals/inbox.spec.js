@@ -44,6 +44,37 @@ test('approves a regularisation', async ({page, server, signIn}) => {
   await checkPage(page, 'approval-regularisation');
 });
 
+test('links to the next request after a decision', async ({page, server, signIn}) => {
+  const {manager, employee} = await createTeam(server);
+  await createLeaveRequest(employee);
+  server.clock.advanceTime({minutes: 1});
+  await createLeaveRequest(employee, {
+    from: '2027-04-12',
+    to: '2027-04-12',
+    reason: 'Moving house',
+  });
+  await signIn(manager, '/approvals');
+  await page.getByRole('button', {name: 'Approve'}).click();
+
+  await page.getByRole('link', {name: 'Next request'}).click();
+
+  await expect(page.getByText('Moving house')).toBeVisible();
+});
+
+test('does not report an empty inbox when the requests fail to load', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {manager} = await createTeam(server);
+  await page.route(/api\/approval/, route => route.abort());
+
+  await signIn(manager, '/approvals');
+
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await expect(page.getByText('Nothing is waiting for you')).toBeHidden();
+});
+
 test('rejects only with a reason', async ({page, server, signIn}) => {
   const {manager, employee} = await createTeam(server);
   await createLeaveRequest(employee);

@@ -4,6 +4,7 @@ import {enrolFace} from '../../../test/factories/face.js';
 import {checkAtGate} from '../../../test/factories/gate.js';
 import {createGateScenario} from '../../../test/factories/gateScenario.js';
 import {checkPage, expect, pressDialogButton, test} from '../support/index.js';
+import {installShareSheet} from '../support/shareSheet.js';
 
 test('says when nobody is on site', async ({page, server, signIn}) => {
   await signIn((await createOrganisation(server)).admin, '/admin/on-site');
@@ -34,6 +35,15 @@ test.describe('with an employee and a visitor on site', () => {
 
     await expect(page.getByRole('heading')).toHaveText(['Evacuation list']);
     await expect(page.getByRole('rowheader')).toHaveText(['Arjun Rao', 'Daniel Okafor']);
+  });
+
+  test('shares the evacuation list as text', async ({page}) => {
+    const sharedTexts = await installShareSheet(page);
+    await page.reload();
+
+    await page.getByRole('button', {name: 'Share evacuation list'}).click();
+
+    await expect.poll(() => sharedTexts.join()).toMatch(/Arjun Rao.*Daniel Okafor/s);
   });
 
   test('checks the visitor out', async ({page}) => {

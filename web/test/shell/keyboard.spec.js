@@ -36,7 +36,6 @@ test('registers, creates an organisation and adds a site by keyboard alone', asy
   await typeInto(page.getByLabel('Organisation name'), 'Northwind');
   await typeInto(page.getByLabel('Your name'), 'Meera Nair\n');
   await activateControl(page.getByRole('link', {name: 'Add a site'}));
-  await activateControl(page.getByRole('button', {name: 'Add site'}));
   await expect(page.getByLabel('Site name')).toBeFocused();
   await page.keyboard.type('North Office');
   await typeInto(page.getByLabel('Latitude'), '51.5074');

@@ -48,6 +48,6 @@ export function useAuditLog() {
     },
     emptyState: isFiltered
       ? {illustration: 'search', title: t('common.noResults'), message: t('audit.noResultsMessage')}
-      : {illustration: 'documents', title: t('audit.emptyTitle'), message: t('audit.subtitle')},
+      : {illustration: 'documents', title: t('audit.emptyTitle'), message: t('audit.emptyMessage')},
   };
 }

@@ -63,6 +63,7 @@ export function useOnSite({onRollCall}) {
         ...ON_SITE_KINDS.map(value => ({value, label: t(`gate.onSite.groups.${value}`)})),
       ],
     },
+    loadRollCall,
     rollCallExport: useAction(async () => onRollCall(await loadRollCall())),
   };
 }

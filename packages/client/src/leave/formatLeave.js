@@ -26,6 +26,6 @@ export function formatLeaveLength({days, halfDay}) {
 export function formatLeaveDates({from, to}) {
   const isInOtherYear = getYear(from) === getYear(to) && getYear(from) !== getYear(getToday());
   return isInOtherYear
-    ? `${formatDateRange(from, to)} ${getYear(from)}`
+    ? i18n.t('leave.datesOfYear', {dates: formatDateRange(from, to), year: getYear(from)})
     : formatDateRange(from, to);
 }

@@ -20,7 +20,7 @@ export function describeArrival({id, visitorId, visitorName, siteName}) {
       },
       es: {
         title: `${visitorName} ha llegado`,
-        body: `Tu visita está en ${siteName} y va a tu encuentro.`,
+        body: `Tu visitante está en ${siteName} y va a tu encuentro.`,
       },
     },
   };

@@ -48,7 +48,9 @@
     font-size: 0.6875rem;
   }
 
+  /* Two lines high, so that a label that wraps does not raise its bar's baseline. */
   .chart:not([data-dense]) .label {
+    height: 2.4em;
     line-height: 1.2;
     text-align: center;
     white-space: normal;

@@ -1,4 +1,4 @@
-import {Button} from '@mantine/core';
+import {Button, Stack} from '@mantine/core';
 import {useDiscardConfirmation} from '@portico/client/forms';
 import {useTranslation} from 'react-i18next';
 import {Form} from '../forms/Form.jsx';
@@ -7,6 +7,7 @@ import {SubmitButton} from '../forms/SubmitButton.jsx';
 import {ConfirmDialog} from './ConfirmDialog.jsx';
 import {Dialog} from './Dialog.jsx';
 import {DialogActions} from './DialogActions.jsx';
+import classes from './FormDialog.module.css';
 
 /** Closes and resets `form` after a successful submit, and asks before discarding typed text. */
 export function FormDialog({
@@ -46,13 +47,15 @@ export function FormDialog({
       >
         <Form form={form} onSuccess={closeAndReset}>
           {children}
-          <FormError form={form} />
-          <DialogActions>
-            <Button variant="default" onClick={requestClose}>
-              {t('common.cancel')}
-            </Button>
-            <SubmitButton form={form} label={submitLabel} color={submitTone} />
-          </DialogActions>
+          <Stack gap="sm" className={classes.footer}>
+            <FormError form={form} />
+            <DialogActions>
+              <Button variant="default" visibleFrom="xs" onClick={requestClose}>
+                {t('common.cancel')}
+              </Button>
+              <SubmitButton form={form} label={submitLabel} color={submitTone} />
+            </DialogActions>
+          </Stack>
         </Form>
       </Dialog>
       {/* Mounted late, or the Escape key press that opens it would also close it. */}

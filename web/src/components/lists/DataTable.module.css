@@ -126,7 +126,7 @@
   }
 
   .valueCell[data-figure] {
-    flex: 1 1 25%;
+    flex: 1 1 20%;
     flex-direction: column;
     align-items: center;
     gap: 0;

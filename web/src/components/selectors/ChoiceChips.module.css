@@ -4,16 +4,6 @@
   gap: 0.5rem;
 }
 
-/* The padding keeps the focus outline inside the scroll area. */
-.chips[data-single-row] {
-  flex-wrap: nowrap;
-  margin: -0.25rem;
-  padding: 0.25rem;
-  overflow-x: auto;
-  white-space: nowrap;
-  scrollbar-width: none;
-}
-
 .chip {
   position: relative;
   display: inline-flex;
@@ -65,4 +55,12 @@
 
 .count {
   font-weight: 600;
+}
+
+@media (width < 26em) {
+  .chip {
+    flex-grow: 1;
+    justify-content: center;
+    padding-inline: 0.375rem;
+  }
 }

@@ -1,13 +1,5 @@
 import {ChoiceChips} from './ChoiceChips.jsx';
 
 export function FilterChips({label, options, value, onChange}) {
-  return (
-    <ChoiceChips
-      data-single-row
-      aria-label={label}
-      options={options}
-      value={value}
-      onChange={onChange}
-    />
-  );
+  return <ChoiceChips aria-label={label} options={options} value={value} onChange={onChange} />;
 }

@@ -16,7 +16,7 @@
 
 .tab {
   min-height: 2.75rem;
-  padding-inline: 1rem;
+  padding-inline: 0.875rem;
   border-radius: 0.5rem 0.5rem 0 0;
   background: none;
   color: var(--portico-text-secondary);
@@ -56,5 +56,12 @@
     flex-grow: 1;
     padding-inline: 0.5rem;
     font-size: 0.8125rem;
+  }
+}
+
+/* A mouse cannot scroll a row that has no scrollbar. */
+@media (pointer: fine) and (width >= 36em) {
+  .list {
+    flex-wrap: wrap;
   }
 }

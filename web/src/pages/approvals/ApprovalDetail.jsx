@@ -1,10 +1,11 @@
 import {approvalsApi, getOutcomeNotice} from '@portico/client/approvals';
-import {Notice, QueryView} from '../../components/index.js';
+import {ActionButton, Notice, QueryView} from '../../components/index.js';
 import {ApprovalProgress} from './ApprovalProgress.jsx';
+import classes from './ApprovalsPage.module.css';
 import {DecisionBar} from './DecisionBar.jsx';
 import {RequestDetails} from './RequestDetails.jsx';
 
-export function ApprovalDetail({subject, id}) {
+export function ApprovalDetail({subject, id, nextAction}) {
   const query = approvalsApi.useGetApprovalQuery({subject, id});
   return (
     <QueryView query={query}>
@@ -14,6 +15,11 @@ export function ApprovalDetail({subject, id}) {
           <RequestDetails detail={detail} />
           <ApprovalProgress progress={detail.progress} />
           {detail.canDecide && <DecisionBar detail={detail} />}
+          {!detail.canDecide && nextAction && (
+            <div className={classes.decisionBar}>
+              <ActionButton {...nextAction} />
+            </div>
+          )}
         </>
       )}
     </QueryView>

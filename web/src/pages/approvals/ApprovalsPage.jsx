@@ -20,7 +20,15 @@ export function ApprovalsPage() {
   const inbox = useApprovalInbox(APPROVAL_SUBJECTS.find(name => name === params.subject));
   const {subject} = inbox;
   const [firstItem] = inbox.list.items;
-  const detail = params.id && <ApprovalDetail key={params.id} subject={subject} id={params.id} />;
+  const nextItem =
+    inbox.view === 'pending' && inbox.list.items.find(item => item.params.id !== params.id);
+  const nextAction = nextItem && {
+    label: t('approvals.detail.next'),
+    to: getPath('ApprovalDetail', nextItem.params),
+  };
+  const detail = params.id && (
+    <ApprovalDetail key={params.id} subject={subject} id={params.id} nextAction={nextAction} />
+  );
 
   if (detail && !isSplitView) {
     return (

@@ -18,7 +18,7 @@
   gap: 0.75rem;
 }
 
-.decisionBar > button {
+.decisionBar > :is(button, a) {
   flex: 1;
 }
 
@@ -32,7 +32,8 @@
     background: var(--portico-background);
   }
 
-  .decisionBar > button {
-    flex: 0 0 10rem;
+  .decisionBar > :is(button, a) {
+    flex: none;
+    min-width: 10rem;
   }
 }

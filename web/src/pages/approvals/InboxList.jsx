@@ -15,6 +15,11 @@ export function InboxList({inbox, selectedId, className}) {
       isSelected={params.id === selectedId}
     />
   );
+  const emptyAction = inbox.view === 'pending' && {
+    label: t('approvals.inbox.seePastDecisions'),
+    variant: 'light',
+    onClick: () => inbox.setView('decided'),
+  };
 
   return (
     <Card className={className}>
@@ -27,7 +32,9 @@ export function InboxList({inbox, selectedId, className}) {
       <PagedList
         list={inbox.list}
         renderItem={renderItem}
-        emptyState={<EmptyState {...inbox.emptyState} isCompact={Boolean(selectedId)} />}
+        emptyState={
+          <EmptyState {...inbox.emptyState} action={emptyAction} isCompact={Boolean(selectedId)} />
+        }
       />
     </Card>
   );

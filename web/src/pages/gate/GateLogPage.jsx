@@ -14,17 +14,17 @@ export function GateLogPage() {
 
   return (
     <Page title={t('navigation.screens.GateLog')} subtitle={t('gate.updatesLive')}>
-      <SimpleGrid cols={{base: 2, sm: 4}} spacing="md" maw="56rem">
-        <SelectField label={t('gate.log.result')} {...gateLog.resultFilter} />
-        <SelectField label={t('gate.log.reason')} {...gateLog.reasonFilter} />
-        <SiteField
-          label={t('common.site')}
-          emptyLabel={t('common.allSites')}
-          {...gateLog.siteFilter}
-        />
-        <DateField label={t('common.date')} {...gateLog.dateFilter} />
-      </SimpleGrid>
-      <Card>
+      <Card gap="lg">
+        <SimpleGrid cols={{base: 2, sm: 4}} spacing="md" maw="56rem">
+          <SelectField label={t('gate.log.result')} {...gateLog.resultFilter} />
+          <SelectField label={t('gate.log.reason')} {...gateLog.reasonFilter} />
+          <SiteField
+            label={t('common.site')}
+            emptyLabel={t('gate.log.anySite')}
+            {...gateLog.siteFilter}
+          />
+          <DateField label={t('common.date')} {...gateLog.dateFilter} />
+        </SimpleGrid>
         <GateEventTable
           list={gateLog.list}
           emptyState={<EmptyState {...gateLog.emptyState} action={emptyAction} />}

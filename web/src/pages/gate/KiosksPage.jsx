@@ -13,6 +13,7 @@ import {
   StatusChip,
 } from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
+import {NextSetupStep} from '../admin/organisation/NextSetupStep.jsx';
 import {KioskFormDialog} from './KioskFormDialog.jsx';
 import {PairingDialog} from './PairingDialog.jsx';
 
@@ -51,6 +52,7 @@ export function KiosksPage() {
       subtitle={t('gate.kiosks.subtitle')}
       actions={list.items.length > 0 && <ActionButton {...mainAction} />}
     >
+      <NextSetupStep screen="Kiosks" />
       <Card>
         <DataTable
           label={t('navigation.screens.Kiosks')}

@@ -1,16 +1,19 @@
 import {useWindowEvent} from '@mantine/hooks';
-import {useOnSite} from '@portico/client/gate';
+import {useAction} from '@portico/client/forms';
+import {formatRollCall, useOnSite} from '@portico/client/gate';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
   Card,
   FilterChips,
+  IconButton,
   Page,
   SiteField,
   StatCard,
   StatGrid,
 } from '../../components/index.js';
+import {canShareText, shareText} from '../../services/sharing.js';
 import {OnSiteTable} from './OnSiteTable.jsx';
 import {RollCallPrintout} from './RollCallPrintout.jsx';
 
@@ -18,6 +21,7 @@ export function OnSitePage() {
   const {t} = useTranslation();
   const [rollCall, setRollCall] = useState(null);
   const onSite = useOnSite({onRollCall: setRollCall});
+  const sharing = useAction(async () => shareText(formatRollCall(await onSite.loadRollCall())));
 
   useEffect(() => {
     if (rollCall) window.print();
@@ -32,6 +36,14 @@ export function OnSitePage() {
         emptyLabel={t('common.allSites')}
         {...onSite.siteFilter}
       />
+      {canShareText() && (
+        <IconButton
+          variant="default"
+          icon="share-variant-outline"
+          label={t('gate.onSite.share')}
+          onClick={sharing.run}
+        />
+      )}
       <ActionButton
         icon="printer-outline"
         label={t('gate.onSite.print')}

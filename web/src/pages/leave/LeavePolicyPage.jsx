@@ -1,7 +1,6 @@
-import {SimpleGrid, Stack} from '@mantine/core';
 import {organisationApi} from '@portico/client/organisation';
 import {useTranslation} from 'react-i18next';
-import {Card, ListSkeleton, Page, QueryView} from '../../components/index.js';
+import {Card, ListSkeleton, Page, QueryView, SplitLayout} from '../../components/index.js';
 import {HolidaysCard} from './HolidaysCard.jsx';
 import {LeaveTypesCard} from './LeaveTypesCard.jsx';
 import {WorkingWeekForm} from './WorkingWeekForm.jsx';
@@ -11,17 +10,14 @@ export function LeavePolicyPage() {
   const organisationQuery = organisationApi.useGetOrganisationQuery();
   return (
     <Page title={t('leave.policy.title')} subtitle={t('leave.policy.subtitle')}>
-      <SimpleGrid cols={{base: 1, lg: 2}} spacing="lg" style={{alignItems: 'start'}}>
-        <Stack>
-          <LeaveTypesCard />
-          <Card title={t('leave.policy.tabs.week')}>
-            <QueryView query={organisationQuery} skeleton={<ListSkeleton rowCount={2} />}>
-              {({workingDays}) => <WorkingWeekForm workingDays={workingDays} />}
-            </QueryView>
-          </Card>
-        </Stack>
-        <HolidaysCard />
-      </SimpleGrid>
+      <SplitLayout aside={<HolidaysCard />}>
+        <LeaveTypesCard />
+        <Card title={t('leave.policy.tabs.week')}>
+          <QueryView query={organisationQuery} skeleton={<ListSkeleton rowCount={2} />}>
+            {({workingDays}) => <WorkingWeekForm workingDays={workingDays} />}
+          </QueryView>
+        </Card>
+      </SplitLayout>
     </Page>
   );
 }

@@ -11,6 +11,7 @@ import {
   SplitLayout,
   UnderlineTabs,
 } from '../../components/index.js';
+import {ShareBookingLinkButton} from '../admin/organisation/ShareBookingLinkButton.jsx';
 import {HostedVisitRow} from './HostedVisitRow.jsx';
 
 export function HostedVisitsPage() {
@@ -22,6 +23,7 @@ export function HostedVisitsPage() {
     <Card title={t('visits.hosted.inviteTitle')} description={t('visits.hosted.inviteMessage')}>
       <CopyField label={t('visits.hosted.link')} value={link} />
       <CopyField label={t('visits.booking.code')} value={code} />
+      <ShareBookingLinkButton />
     </Card>
   );
 

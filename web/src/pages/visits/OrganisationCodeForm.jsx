@@ -24,6 +24,7 @@ export function OrganisationCodeForm({lookup: {form, errorText}}) {
           onChange={code =>
             form.setValue('code', code.trim().toUpperCase().slice(0, ORGANISATION_CODE_LENGTH))
           }
+          autoFocus
           inputMode="text"
           autoCapitalize="characters"
           autoComplete="off"

@@ -33,6 +33,7 @@ export const approvals = {
     noDecisionsMessage: 'Requests that you approve or reject are kept here.',
   },
   detail: {
+    next: 'Next request',
     submitted: 'Sent',
     approve: 'Approve',
     reject: 'Reject',

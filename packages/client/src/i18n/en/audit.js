@@ -10,5 +10,6 @@ export const audit = {
     time: 'When',
   },
   emptyTitle: 'Nothing recorded yet',
+  emptyMessage: 'Admin actions, decisions, corrections and exports appear here.',
   noResultsMessage: 'Try a different search or a wider range of dates.',
 };

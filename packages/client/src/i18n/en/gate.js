@@ -25,6 +25,7 @@ export const gate = {
     result: 'Result',
     reason: 'Reason',
     anyReason: 'Any reason',
+    anySite: 'Any site',
     anyDate: 'Any date',
     filters: 'Filters',
     clearFilters: 'Clear filters',

@@ -5,6 +5,7 @@ export const leave = {
   applyForLeave: 'Apply for leave',
   days_one: '{{days}} day',
   days_other: '{{days}} days',
+  datesOfYear: '{{dates}} {{year}}',
   halfDay: 'Half day',
   inHalfDays: '{{total}} in half days',
   balance: {

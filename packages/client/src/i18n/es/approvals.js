@@ -33,6 +33,7 @@ export const approvals = {
     noDecisionsMessage: 'Las solicitudes que apruebes o rechaces se guardan aquí.',
   },
   detail: {
+    next: 'Siguiente solicitud',
     submitted: 'Enviada',
     approve: 'Aprobar',
     reject: 'Rechazar',

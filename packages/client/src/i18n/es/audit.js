@@ -10,5 +10,7 @@ export const audit = {
     time: 'Cuándo',
   },
   emptyTitle: 'Aún no hay registros',
+  emptyMessage:
+    'Aquí aparecen las acciones de administración, decisiones, correcciones y exportaciones.',
   noResultsMessage: 'Prueba otra búsqueda o un intervalo de fechas más amplio.',
 };

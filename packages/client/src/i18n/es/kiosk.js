@@ -33,7 +33,7 @@ export const kiosk = {
     silent: 'Aún no hay lectura. Vuelve a medir o avisa a seguridad.',
     implausible: 'No es una temperatura corporal. Vuelve a medir.',
     received: 'Gracias.',
-    type: 'Seguridad: anotar temperatura',
+    type: 'Anotar temperatura',
     field: 'Temperatura',
     fieldHint: 'Se registra como «temp. manual».',
     submit: 'Comprobar entrada',

@@ -5,6 +5,7 @@ export const leave = {
   applyForLeave: 'Solicitar permiso',
   days_one: '{{days}} día',
   days_other: '{{days}} días',
+  datesOfYear: '{{dates}} de {{year}}',
   halfDay: 'Medio día',
   inHalfDays: '{{total}} en medios días',
   balance: {

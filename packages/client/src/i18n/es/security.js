@@ -102,7 +102,7 @@ export const security = {
       done: 'Cámara web rechazada',
     },
     reset: {
-      label: 'Restablecer rostro',
+      label: 'Restablecer',
       title: '¿Restablecer el rostro de {{name}}?',
       message:
         'Se eliminan su retrato, su plantilla y sus cámaras web permitidas. No podrá fichar hasta que vuelva a registrarse.',

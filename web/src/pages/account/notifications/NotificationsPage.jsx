@@ -18,6 +18,10 @@ export function NotificationsPage() {
   const {list, unreadCount, markAllRead, openNotification} = useNotificationInbox(
     ({name, params}) => openScreen(name, params),
   );
+  const unreadText =
+    unreadCount > 0
+      ? t('notifications.unreadCount', {count: unreadCount})
+      : t('notifications.allRead');
 
   function renderNotification(notification) {
     const {icon, tone, title, body, timeText, isUnread, screen} = notification;
@@ -48,13 +52,8 @@ export function NotificationsPage() {
 
   return (
     <Page
-      isNarrow
       title={t('navigation.screens.Notifications')}
-      subtitle={
-        unreadCount > 0
-          ? t('notifications.unreadCount', {count: unreadCount})
-          : t('notifications.allRead')
-      }
+      subtitle={!list.isLoading && !list.error && unreadText}
       actions={
         unreadCount > 0 && (
           <ActionButton

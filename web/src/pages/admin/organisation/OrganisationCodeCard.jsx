@@ -4,6 +4,7 @@ import {COLORS, RADIUS} from '@portico/client/theme';
 import {QRCodeSVG} from 'qrcode.react';
 import {useTranslation} from 'react-i18next';
 import {Card, CopyField} from '../../../components/index.js';
+import {ShareBookingLinkButton} from './ShareBookingLinkButton.jsx';
 
 export function OrganisationCodeCard() {
   const {t} = useTranslation();
@@ -22,6 +23,7 @@ export function OrganisationCodeCard() {
           style={{borderRadius: RADIUS.control}}
         />
       </Center>
+      <ShareBookingLinkButton />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import {organisationApi} from '@portico/client/organisation';
 import {useSiteActions, useSiteList} from '@portico/client/sites';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +14,7 @@ import {
   PersonLabel,
   StatusChip,
 } from '../../../components/index.js';
+import {useScreenParams} from '../../../routing/useScreenParams.js';
 import {NextSetupStep} from '../organisation/NextSetupStep.jsx';
 import {SiteDialog} from './SiteDialog.jsx';
 
@@ -30,7 +32,10 @@ export function SitesPage() {
   const {t} = useTranslation();
   const list = useSiteList();
   const {removal, restoration} = useSiteActions();
-  const [dialog, setDialog] = useState(null);
+  const [{from}] = useScreenParams();
+  const {data: setupStatus} = organisationApi.useGetSetupStatusQuery();
+  const isAddingFirstSite = from === 'setup' && setupStatus?.hasSite === false;
+  const [dialog, setDialog] = useState(isAddingFirstSite ? {} : null);
   const addAction = {icon: 'plus', label: t('sites.add'), onClick: () => setDialog({})};
 
   function getMenuItems(site) {

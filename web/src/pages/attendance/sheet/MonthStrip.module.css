@@ -1,14 +1,20 @@
 .strip {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 2px;
+  display: grid;
+  grid-template-columns: repeat(16, minmax(13px, 1fr));
+  gap: 2px 1px;
+}
+
+/* The container is the DataTable. */
+@container (width >= 60rem) {
+  .strip {
+    grid-template-columns: repeat(31, minmax(13px, 1fr));
+  }
 }
 
 .day {
   display: flex;
   flex-direction: column;
   align-items: center;
-  width: 15px;
   height: 30px;
   border-radius: 4px;
   background: var(--tone-tint, var(--portico-hover));

@@ -10,16 +10,18 @@ const COUNTED_STATUSES = ['present', 'partial', 'absent', 'leave'];
 export function PeopleMonthTable({label, list, month, emptyState}) {
   const {t} = useTranslation();
   const columns = [
-    getEmployeeColumn(t),
+    {...getEmployeeColumn(t), width: '20%'},
     {
       key: 'days',
       header: t('attendance.month.days'),
+      width: '50%',
       render: ({marks}) => <MonthStrip marks={marks} />,
     },
     ...COUNTED_STATUSES.map(status => ({
       key: status,
       header: t(`attendance.statuses.${status}`),
       align: 'right',
+      isFigure: true,
       render: ({counts}) => counts.find(count => count.status === status).value,
     })),
     {

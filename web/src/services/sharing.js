@@ -1,0 +1,10 @@
+export const canShareText = () => 'share' in navigator;
+
+export async function shareText(text) {
+  try {
+    await navigator.share({text});
+  } catch (error) {
+    // Closing the share sheet rejects with AbortError.
+    if (error.name !== 'AbortError') throw error;
+  }
+}

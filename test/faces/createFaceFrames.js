@@ -24,16 +24,30 @@ function createStamp() {
   return {input: randomBytes(3 * STAMP_SIDE ** 2), raw, left: 0, top: 0};
 }
 
-/** Returns a capture of one of FACES: three JPEG frames that were never returned before. */
-export function createFaceFrames(faceName) {
-  const {photo, left, top, width, height} = FACES[faceName];
+const cropsByFaceName = new Map();
+
+/** Three raw crops of one photo, each shifted a little, as by a moving hand. */
+function createCrops({photo, left, top, width, height}) {
   const photoPath = require.resolve(`@vladmandic/face-api/demo/${photo}`);
-  const createFrame = shiftPx =>
+  const createCrop = shiftPx =>
     sharp(photoPath)
       .extract({left: left + shiftPx, top: top + shiftPx, width, height})
       .resize(FRAME_WIDTH, FRAME_HEIGHT)
-      .composite([createStamp()])
-      .jpeg({quality: 90})
+      .raw()
       .toBuffer();
-  return Promise.all([0, 2, 4].map(createFrame));
+  return Promise.all([0, 2, 4].map(createCrop));
+}
+
+function encodeFrame(crop) {
+  return sharp(crop, {raw: {width: FRAME_WIDTH, height: FRAME_HEIGHT, channels: 3}})
+    .composite([createStamp()])
+    .jpeg({quality: 90})
+    .toBuffer();
+}
+
+/** Returns a capture of one of FACES: three JPEG frames that were never returned before. */
+export async function createFaceFrames(faceName) {
+  if (!cropsByFaceName.has(faceName)) cropsByFaceName.set(faceName, createCrops(FACES[faceName]));
+  const crops = await cropsByFaceName.get(faceName);
+  return Promise.all(crops.map(encodeFrame));
 }

@@ -1,4 +1,4 @@
-import {useOwnVisits, useSetupPrompt} from '@portico/client/visits';
+import {useOnboardingPrompt, useOwnVisits} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
@@ -15,7 +15,7 @@ import {SetupCard} from './SetupCard.js';
 export function VisitsScreen({navigation}) {
   const {t} = useTranslation();
   const {tabs, list, emptyState, isUpcoming} = useOwnVisits();
-  const prompt = useSetupPrompt();
+  const prompt = useOnboardingPrompt();
   const showsPrompt = isUpcoming && prompt !== null;
   const bookAction = {label: t('visits.book'), onPress: () => navigation.navigate('BookVisit')};
 

@@ -6,8 +6,8 @@ import {useTask} from '../forms/index.js';
 import {useErrorText} from '../i18n/index.js';
 import {usePreferences} from '../preferences/index.js';
 import {selectDeviceId, startPersonSession} from '../session/index.js';
+import {useCountdown} from '../timers/index.js';
 import {authApi} from './authApi.js';
-import {useCountdown} from './useCountdown.js';
 
 const RESEND_DELAY_SECONDS = 30;
 const REFUSAL_CODES = ['CODE_INCORRECT', 'CODE_EXPIRED', 'CODE_ATTEMPTS_EXCEEDED'];

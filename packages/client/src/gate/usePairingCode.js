@@ -1,7 +1,7 @@
 import {PAIRING_CODE_LENGTH, PAIRING_CODE_TTL_MINUTES} from '@portico/domain/gate';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import {useCountdown} from '../auth/useCountdown.js';
+import {useCountdown} from '../timers/index.js';
 
 const GROUP_LENGTH = PAIRING_CODE_LENGTH / 2;
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTimeout} from './useTimeout.js';
+import {useTimeout} from '../timers/index.js';
 
 // A guard who walks away must not leave the kiosk unlocked.
 const PANEL_TIMEOUT_MS = 120_000;

@@ -4,11 +4,11 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useIsOffline} from '../network/index.js';
 import {sessionEnded} from '../session/index.js';
+import {useTimeout} from '../timers/index.js';
 import {kioskApi} from './kioskApi.js';
 import {useGuardPanel} from './useGuardPanel.js';
 import {useKioskFlow} from './useKioskFlow.js';
 import {useThermometer} from './useThermometer.js';
-import {useTimeout} from './useTimeout.js';
 
 const OFFLINE_HEARTBEAT_SECONDS = 5;
 const ABANDONMENT_TIMEOUT_MS = 60_000;

@@ -2,8 +2,8 @@ import moment from 'moment';
 import {useSelector} from 'react-redux';
 import {joinDetails, parseInstant} from '../format/index.js';
 import {selectKioskSession} from '../session/index.js';
+import {useCurrentTimeMs} from '../timers/index.js';
 import {kioskApi} from './kioskApi.js';
-import {useCurrentTimeMs} from './useCurrentTimeMs.js';
 
 /** The kiosk as of its last heartbeat, or of its pairing, with a `title` and the site's `time`. */
 export function useKioskDetails() {

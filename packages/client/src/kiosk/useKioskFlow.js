@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useReducer, useState} from 'react';
 import {useDispatch} from 'react-redux';
+import {useTimeout} from '../timers/index.js';
 import {createScanDebouncer} from './createScanDebouncer.js';
 import {kioskApi} from './kioskApi.js';
 import {INITIAL_KIOSK_STATE, reduceKioskState} from './kioskReducer.js';
-import {useTimeout} from './useTimeout.js';
 
 // A thermometer that reconnects sends its stored readings, oldest first, so the last one counts.
 const READING_SETTLE_MS = 1000;

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useCountdown} from '../auth/useCountdown.js';
+import {useCountdown, useTimeout} from '../timers/index.js';
 import {describeOutcome} from './describeOutcome.js';
-import {useTimeout} from './useTimeout.js';
 
 // A denial has a reason to read.
 const DISPLAY_SECONDS = {allowed: 6, denied: 10};

@@ -4,9 +4,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectKioskSession} from '../session/index.js';
+import {useCurrentTimeMs} from '../timers/index.js';
 import {checkGuardPin, MAX_PIN_ATTEMPTS} from './guardPin.js';
 import {updateKioskSession} from './updateKioskSession.js';
-import {useCurrentTimeMs} from './useCurrentTimeMs.js';
 
 export const KEYPAD_DIGITS = [...'1234567890'];
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatTemperature} from '../format/index.js';
-import {useTimeout} from './useTimeout.js';
+import {useTimeout} from '../timers/index.js';
 
 const SILENCE_TIMEOUT_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useServices} from '../services/index.js';
 import {usePerson} from '../session/index.js';
-import {getScreenBeforeBooking} from './onboarding.js';
+import {getScreenBeforeBooking} from './onboardingSteps.js';
 
 export const LINKED_CODE_STORAGE_KEY = 'portico.linkedOrganisationCode';
 

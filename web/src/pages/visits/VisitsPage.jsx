@@ -1,4 +1,4 @@
-import {useOwnVisits, useSetupPrompt} from '@portico/client/visits';
+import {useOnboardingPrompt, useOwnVisits} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
@@ -15,7 +15,7 @@ import {SetupCard} from './SetupCard.jsx';
 export function VisitsPage() {
   const {t} = useTranslation();
   const {tabs, list, emptyState} = useOwnVisits();
-  const prompt = useSetupPrompt();
+  const prompt = useOnboardingPrompt();
   const bookAction = {label: t('visits.book'), to: getPath('BookVisit')};
 
   return (

@@ -1,22 +1,12 @@
-import {
-  EVIDENCE_RETENTION_DAYS,
-  FLAGGED_OUTCOMES,
-  MIN_LIVENESS_SCORE,
-  MIN_MATCH_SCORE,
-} from '@portico/domain/face';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {usePagedList} from '../api/index.js';
+import {EVIDENCE_RETENTION_DAYS, MIN_LIVENESS_SCORE, MIN_MATCH_SCORE} from '@portico/domain/face';
 import {formatRelativeDateTime, joinDetails} from '../format/index.js';
-import {securityApi} from './securityApi.js';
-import {describeEmptyTab} from './securityTabs.js';
 
 const OUTCOME_STYLES = {
   spoof: {tone: 'danger', icon: 'shield-alert-outline'},
   mismatch: {tone: 'warning', icon: 'account-question-outline'},
 };
 
-function summariseAttempt(t, {id, personName, purpose, outcome, at}) {
+export function summariseAttempt(t, {id, personName, purpose, outcome, at}) {
   return {
     id,
     name: personName,
@@ -36,7 +26,7 @@ function describeScore(t, name, score, minScore) {
   };
 }
 
-function describeAttempt(t, attempt) {
+export function describeAttempt(t, attempt) {
   const {frame, portrait, outcome, spoofReason, livenessScore, matchScore} = attempt;
   return {
     ...summariseAttempt(t, attempt),
@@ -56,31 +46,4 @@ function describeAttempt(t, attempt) {
       describeScore(t, 'match', matchScore, MIN_MATCH_SCORE),
     ].filter(Boolean),
   };
-}
-
-export function useFaceAttempts() {
-  const {t} = useTranslation();
-  const [outcome, setOutcome] = useState('all');
-  const params = outcome === 'all' ? {} : {outcome};
-  const outcomeOptions = FLAGGED_OUTCOMES.map(value => ({
-    value,
-    label: t(`security.outcomes.${value}`),
-  }));
-  return {
-    list: usePagedList(securityApi.endpoints.listFaceAttempts, params, {
-      mapItem: attempt => summariseAttempt(t, attempt),
-    }),
-    filter: {
-      options: [{value: 'all', label: t('common.all')}, ...outcomeOptions],
-      value: outcome,
-      onChange: setOutcome,
-    },
-    emptyState: describeEmptyTab(t, 'attempts'),
-  };
-}
-
-export function useFaceAttempt(attemptId) {
-  const {t} = useTranslation();
-  const query = securityApi.useGetFaceAttemptQuery(attemptId);
-  return {query, attempt: query.data && describeAttempt(t, query.data)};
 }

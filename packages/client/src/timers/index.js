@@ -1,0 +1,3 @@
+export {useCountdown} from './useCountdown.js';
+export {useCurrentTimeMs} from './useCurrentTimeMs.js';
+export {useTimeout} from './useTimeout.js';

@@ -1,3 +1,4 @@
+import {useIsShort} from '../../hooks/useIsShort.js';
 import {Avatar} from '../display/Avatar.js';
 import {Text} from '../display/Text.js';
 import {Column} from '../layout/Column.js';
@@ -5,10 +6,11 @@ import {Row} from '../layout/Row.js';
 import {Card} from './Card.js';
 
 export function ProfileCard({name, subtitle, imageUri, children}) {
+  const isShort = useIsShort();
   return (
     <Card>
       <Column gap="xs" align="center">
-        <Avatar name={name} imageUri={imageUri} size={80} />
+        <Avatar name={name} imageUri={imageUri} size={isShort && !imageUri ? 56 : 80} />
         <Text role="heading" variant="title" align="center">
           {name}
         </Text>

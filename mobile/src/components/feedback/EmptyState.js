@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsShort} from '../../hooks/useIsShort.js';
 import {useStyles} from '../../theme/index.js';
 import {Button} from '../buttons/Button.js';
 import {Illustration} from '../display/Illustration.js';
@@ -6,9 +7,10 @@ import {Text} from '../display/Text.js';
 
 export function EmptyState({illustration, title, message, action, isCompact = false, children}) {
   const styles = useStyles(createStyles);
+  const isShort = useIsShort();
   return (
     <View style={[styles.container, !isCompact && styles.expanded]}>
-      <Illustration name={illustration} width={isCompact ? 132 : 216} />
+      <Illustration name={illustration} width={isCompact || isShort ? 132 : 216} />
       <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>

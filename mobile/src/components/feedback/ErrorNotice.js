@@ -1,7 +1,7 @@
 import {useAnnouncement} from '../../hooks/useAnnouncement.js';
 import {Notice} from './Notice.js';
 
-export function ErrorNotice({message}) {
+export function ErrorNotice({message, action}) {
   useAnnouncement(message);
-  return message ? <Notice tone="danger" message={message} /> : null;
+  return message ? <Notice tone="danger" message={message} action={action} /> : null;
 }

@@ -1,32 +1,25 @@
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useStyles} from '../../theme/index.js';
 import {ListCard} from '../cards/ListCard.js';
-import {Column} from '../layout/Column.js';
-import {Row} from '../layout/Row.js';
-import {Skeleton} from './Skeleton.js';
+import {RowSkeleton} from './RowSkeleton.js';
+import {SkeletonGroup} from './SkeletonGroup.js';
 
 export function ListSkeleton({rowCount = 6}) {
-  const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <View accessible aria-busy accessibilityLabel={t('common.loading')}>
+    <SkeletonGroup>
       <ListCard>
         {Array.from({length: rowCount}, (_, index) => (
-          <Row key={index} style={styles.row}>
-            <Skeleton width={40} height={40} radius={20} />
-            <Column gap="sm" style={styles.texts}>
-              <Skeleton width={index % 2 === 0 ? '55%' : '40%'} />
-              <Skeleton width="75%" height={10} />
-            </Column>
-          </Row>
+          <RowSkeleton
+            key={index}
+            titleWidth={index % 2 === 0 ? '55%' : '40%'}
+            style={styles.row}
+          />
         ))}
       </ListCard>
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const createStyles = ({spacing}) => ({
   row: {paddingVertical: spacing.md},
-  texts: {flex: 1},
 });

@@ -5,6 +5,8 @@ import {Icon} from '../display/Icon.js';
 import {Text} from '../display/Text.js';
 import {Row} from '../layout/Row.js';
 
+export const NETWORK_BAR_HEIGHT = 32;
+
 export function NetworkBar() {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
@@ -23,6 +25,7 @@ export function NetworkBar() {
 
 const createStyles = ({colors, spacing}) => ({
   bar: {
+    minHeight: NETWORK_BAR_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.warningTint,

@@ -6,7 +6,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useTheme} from '../../theme/index.js';
 
 /** Shows only the last frame when the system asks for reduced motion. */
-export function ResultAnimation({status, size = 184}) {
+export function ResultAnimation({status, size}) {
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
   const animation = useMemo(() => createResultAnimation(status, colors), [status, colors]);

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement.js';
+import {useIsShort} from '../../hooks/useIsShort.js';
 import {useStyles} from '../../theme/index.js';
 import {Text} from '../display/Text.js';
 import {Column} from '../layout/Column.js';
@@ -7,13 +8,14 @@ import {ResultAnimation} from './ResultAnimation.js';
 
 export function ResultView({status, title, message, children}) {
   const styles = useStyles(createStyles);
+  const isShort = useIsShort();
   useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <View style={styles.container}>
-      <ResultAnimation status={status} />
+      <ResultAnimation status={status} size={isShort ? 120 : 184} />
       <Column gap="sm" style={styles.texts}>
-        <Text role="heading" variant="display" align="center">
+        <Text role="heading" variant={isShort ? 'title' : 'display'} align="center">
           {title}
         </Text>
         {Boolean(message) && (

@@ -1,4 +1,5 @@
 import {getGreeting} from '@portico/client/attendance';
+import {getFirstName} from '@portico/client/format';
 import {usePerson} from '@portico/client/session';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,9 @@ import {BrandMark} from '../display/BrandMark.js';
 import {Text} from '../display/Text.js';
 import {HeaderBar} from './HeaderBar.js';
 import {NotificationBell} from './NotificationBell.js';
+
+// In characters. A longer name would be cut off on a small phone.
+const MAX_FULL_NAME_LENGTH = 24;
 
 export function GreetingHeader() {
   const {t} = useTranslation();
@@ -25,7 +29,7 @@ export function GreetingHeader() {
           {getGreeting()}
         </Text>
         <Text role="heading" variant="heading" numberOfLines={2}>
-          {person.name}
+          {person.name.length > MAX_FULL_NAME_LENGTH ? getFirstName(person.name) : person.name}
         </Text>
       </View>
       <NotificationBell />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {DiscardGuard} from '../forms/DiscardGuard.js';
-import {FormError} from '../forms/FormError.js';
+import {FormErrorSummary} from '../forms/FormErrorSummary.js';
 import {SubmitButton} from '../forms/SubmitButton.js';
 import {StackHeader} from '../headers/StackHeader.js';
 import {Screen} from './Screen.js';
@@ -15,6 +15,7 @@ export function FormScreen({
   form,
   submitLabel,
   headerAction,
+  errorAction,
   shouldClose = false,
   onClose,
   children,
@@ -31,7 +32,7 @@ export function FormScreen({
 
   const footer = (
     <>
-      <FormError form={form} />
+      <FormErrorSummary form={form} action={errorAction} />
       <SubmitButton form={form} label={submitLabel} onSubmitted={() => setIsSaved(true)} />
     </>
   );

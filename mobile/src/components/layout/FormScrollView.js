@@ -5,7 +5,7 @@ import {ScrollView, TextInput} from 'react-native';
 const REVEAL_MARGIN = 40;
 
 /** A ScrollView that keeps the focused input visible when the keyboard reduces its height. */
-export function FormScrollView(scrollViewProps) {
+export function FormScrollView({onLayout, ...scrollViewProps}) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const scrollOffsetRef = useRef(0);
@@ -31,7 +31,10 @@ export function FormScrollView(scrollViewProps) {
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
       onScroll={storeScrollOffset}
-      onLayout={revealFocusedInput}
+      onLayout={event => {
+        revealFocusedInput(event);
+        onLayout?.(event);
+      }}
       {...scrollViewProps}
     />
   );

@@ -2,9 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../../hooks/useBottomInset.js';
+import {useScrollOverflow} from '../../hooks/useScrollOverflow.js';
 import {CONTENT_WIDTH_STYLE, useStyles, useTheme} from '../../theme/index.js';
 import {FLOATING_BUTTON_CLEARANCE} from '../buttons/FloatingButton.js';
 import {NetworkBar} from '../feedback/NetworkBar.js';
+import {Divider} from './Divider.js';
 import {FormScrollView} from './FormScrollView.js';
 import {PullToRefresh} from './PullToRefresh.js';
 
@@ -26,6 +28,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
+  const {isOverflowing, scrollViewProps} = useScrollOverflow();
 
   // The tones are dark in the light theme and light in the dark theme, unlike the page colours.
   const isDark = PAGE_COLORS.includes(backgroundColor) ? scheme === 'dark' : scheme === 'light';
@@ -48,6 +51,7 @@ export function Screen({
         <View style={styles.fill}>
           {isScrollable ? (
             <FormScrollView
+              {...scrollViewProps}
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[
                 styles.scrollContent,
@@ -62,6 +66,7 @@ export function Screen({
           )}
           {floatingAction}
         </View>
+        {footer && isOverflowing && <Divider />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -7,8 +7,9 @@ import {IconDisc} from '../display/IconDisc.js';
 import {StatusChip} from '../display/StatusChip.js';
 import {Text} from '../display/Text.js';
 
-// A longer chip goes below the text, where it does not squeeze the title.
+// Past either length in characters, the chip goes below the text and leaves the title its width.
 const MAX_TRAILING_CHIP_LENGTH = 12;
+const MAX_TITLE_LENGTH_BESIDE_CHIP = 36;
 
 export function ListRow({
   title,
@@ -27,7 +28,10 @@ export function ListRow({
 }) {
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrow();
-  const isChipBelow = isNarrow || chip?.label?.length > MAX_TRAILING_CHIP_LENGTH;
+  const isChipBelow =
+    isNarrow ||
+    chip?.label?.length > MAX_TRAILING_CHIP_LENGTH ||
+    title?.length > MAX_TITLE_LENGTH_BESIDE_CHIP;
   const Container = onPress ? Touchable : View;
 
   return (

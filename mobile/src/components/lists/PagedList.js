@@ -1,6 +1,7 @@
 import {FlatList, View} from 'react-native';
 import {CONTENT_WIDTH_STYLE, useStyles} from '../../theme/index.js';
 import {FLOATING_BUTTON_CLEARANCE} from '../buttons/FloatingButton.js';
+import {CardListSkeleton} from '../feedback/CardListSkeleton.js';
 import {ErrorState} from '../feedback/ErrorState.js';
 import {ListSkeleton} from '../feedback/ListSkeleton.js';
 import {PullToRefresh} from '../layout/PullToRefresh.js';
@@ -30,7 +31,7 @@ export function PagedList({
   }
 
   function renderPlaceholder() {
-    if (list.isLoading) return <ListSkeleton />;
+    if (list.isLoading) return isGrouped ? <ListSkeleton /> : <CardListSkeleton />;
     if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
     return emptyState;
   }

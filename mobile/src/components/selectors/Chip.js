@@ -4,7 +4,15 @@ import {Touchable} from '../buttons/Touchable.js';
 import {Icon} from '../display/Icon.js';
 import {Text} from '../display/Text.js';
 
-export function Chip({label, count, role = 'radio', isSelected, isDisabled = false, onPress}) {
+export function Chip({
+  label,
+  count,
+  role = 'radio',
+  isSelected,
+  isDisabled = false,
+  onPress,
+  onLayout,
+}) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
@@ -13,6 +21,7 @@ export function Chip({label, count, role = 'radio', isSelected, isDisabled = fal
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
       {isSelected && <Icon name="check" size={16} color={color} />}

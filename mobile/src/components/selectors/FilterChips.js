@@ -1,11 +1,14 @@
 import {ScrollView} from 'react-native';
+import {useScrollToSelection} from '../../hooks/useScrollToSelection.js';
 import {useStyles} from '../../theme/index.js';
 import {Chip} from './Chip.js';
 
 export function FilterChips({options, value, onChange}) {
   const styles = useStyles(createStyles);
+  const {scrollViewRef, storeLayout} = useScrollToSelection(value);
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -20,6 +23,7 @@ export function FilterChips({options, value, onChange}) {
           count={option.count}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={event => storeLayout(option.value, event)}
         />
       ))}
     </ScrollView>

@@ -1,27 +1,16 @@
 import {MIN_TOUCH_TARGET} from '@portico/client/theme';
-import {useEffect, useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
+import {useIsNarrow} from '../../hooks/useIsNarrow.js';
+import {useScrollToSelection} from '../../hooks/useScrollToSelection.js';
 import {useStyles} from '../../theme/index.js';
 import {Touchable} from '../buttons/Touchable.js';
 import {Badge} from '../display/Badge.js';
 import {Text} from '../display/Text.js';
 
-// Leaves part of the previous tab visible when the selected one scrolls into view.
-const SCROLL_MARGIN = 64;
-
 export function UnderlineTabs({options, value, onChange}) {
   const styles = useStyles(createStyles);
-  const scrollViewRef = useRef(null);
-  const [tabOffsets, setTabOffsets] = useState({});
-  const selectedOffset = tabOffsets[value] ?? 0;
-
-  useEffect(() => {
-    scrollViewRef.current.scrollTo({x: Math.max(selectedOffset - SCROLL_MARGIN, 0)});
-  }, [selectedOffset]);
-
-  function storeOffset(tabValue, offset) {
-    setTabOffsets(offsets => ({...offsets, [tabValue]: offset}));
-  }
+  const isNarrow = useIsNarrow();
+  const {scrollViewRef, storeLayout} = useScrollToSelection(value);
 
   return (
     <ScrollView
@@ -41,10 +30,13 @@ export function UnderlineTabs({options, value, onChange}) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={event => storeOffset(option.value, event.nativeEvent.layout.x)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            onLayout={event => storeLayout(option.value, event)}
+            style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selectedTab]}
           >
-            <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
+            <Text
+              variant={isNarrow ? 'smallLabel' : 'label'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            >
               {option.label}
             </Text>
             <Badge count={option.count} />
@@ -69,5 +61,6 @@ const createStyles = ({colors, spacing}) => ({
     borderBottomWidth: 2,
     borderColor: colors.border,
   },
+  narrowTab: {paddingHorizontal: spacing.sm},
   selectedTab: {borderColor: colors.primary},
 });

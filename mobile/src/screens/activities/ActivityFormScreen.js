@@ -11,7 +11,12 @@ export function ActivityFormScreen({route}) {
   const settingsAction = {label: t('common.openSettings'), onPress: () => Linking.openSettings()};
 
   return (
-    <FormScreen title={t('activities.add')} form={form} submitLabel={t('activities.form.submit')}>
+    <FormScreen
+      title={t('activities.add')}
+      form={form}
+      submitLabel={t('activities.form.submit')}
+      errorAction={isLocationDenied && settingsAction}
+    >
       <OfflineFormNotice />
       <TextField
         form={form}
@@ -27,12 +32,7 @@ export function ActivityFormScreen({route}) {
         multiline
       />
       <PhotoField {...form.getField('photo')} />
-      <Notice
-        tone={isLocationDenied ? 'warning' : 'neutral'}
-        icon="map-marker-outline"
-        message={t('activities.form.stampNotice')}
-        action={isLocationDenied && settingsAction}
-      />
+      <Notice tone="neutral" icon="map-marker-outline" message={t('activities.form.stampNotice')} />
     </FormScreen>
   );
 }

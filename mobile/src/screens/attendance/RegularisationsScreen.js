@@ -59,6 +59,7 @@ export function RegularisationsScreen({navigation}) {
         renderItem={renderRequest}
         emptyState={
           <EmptyState
+            isCompact
             illustration="clock"
             title={t('regularisation.emptyTitle')}
             message={t('regularisation.emptyMessage')}

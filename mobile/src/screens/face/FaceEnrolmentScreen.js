@@ -1,8 +1,9 @@
 import {useFaceEnrolment} from '@portico/client/face';
 import {useTranslation} from 'react-i18next';
-import {Notice, PageIntro, Screen, StackHeader, StepProgress} from '../../components/index.js';
+import {Notice, PageIntro, Screen, StepProgress} from '../../components/index.js';
 import {useOpenScreen} from '../../navigation/useOpenScreen.js';
 import {ActionButtons} from './ActionButtons.js';
+import {CaptureHeader} from './capture/CaptureHeader.js';
 import {FaceCapture} from './capture/FaceCapture.js';
 import {OutcomeView} from './OutcomeView.js';
 import {PointList} from './PointList.js';
@@ -25,7 +26,7 @@ export function FaceEnrolmentScreen({navigation}) {
   return (
     <Screen
       key={step}
-      header={<StackHeader title={t('face.title')} leading="close" />}
+      header={<CaptureHeader title={t('face.title')} onClose={navigation.goBack} />}
       footer={<ActionButtons actions={actions} />}
     >
       {progress && <StepProgress {...progress} />}

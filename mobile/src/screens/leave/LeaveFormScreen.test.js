@@ -56,6 +56,14 @@ test.each([
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Family wedding');
 });
 
+test('says beside the submit button that a field is invalid', async () => {
+  await fillLeaveForm('2027-03-15', '2027-03-10');
+
+  await pressButton('Send request');
+
+  expect(screen.getByText('Check the marked fields.')).toBeVisible();
+});
+
 test('explains an over-long reason', async () => {
   await fillLeaveForm('2027-03-15', '2027-03-15');
   await typeInto('Reason', 'word '.repeat(101));

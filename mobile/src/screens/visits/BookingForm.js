@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ChoiceField,
   DiscardGuard,
-  ErrorNotice,
+  FormErrorSummary,
   IconDisc,
   Notice,
   Screen,
@@ -33,10 +33,7 @@ export function BookingForm({header, organisation, visit, onChangeOrganisation})
 
   const footer = (
     <>
-      {/* The field with the error can be off screen. */}
-      <ErrorNotice
-        message={booking.hasFieldErrors ? t('visits.booking.incomplete') : form.errorText}
-      />
+      <FormErrorSummary form={form} />
       {Boolean(booking.summaryText) && (
         <Text variant="label" align="center">
           {booking.summaryText}

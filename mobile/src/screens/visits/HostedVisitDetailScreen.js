@@ -1,5 +1,6 @@
 import {useHostedVisit} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   Button,
   ConfirmationSheet,
@@ -9,15 +10,22 @@ import {
   StackHeader,
   StatusChip,
 } from '../../components/index.js';
+import {useTheme} from '../../theme/index.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
 import {HostedVisitActions} from './HostedVisitActions.js';
 import {VisitRequestDetails} from './VisitRequestDetails.js';
 
 export function HostedVisitDetailScreen({navigation, route}) {
   const {t} = useTranslation();
+  const {spacing} = useTheme();
   const {id} = route.params;
   const {query, canDecide, ...hostedVisit} = useHostedVisit(id);
   const {visit, actions} = hostedVisit;
+  const statusChip = visit && (
+    <View style={{marginRight: spacing.sm}}>
+      <StatusChip {...visit.chip} />
+    </View>
+  );
   const decideButton = (
     <Button
       label={t('visits.actions.decide')}
@@ -27,9 +35,7 @@ export function HostedVisitDetailScreen({navigation, route}) {
 
   return (
     <Screen
-      header={
-        <StackHeader title={t('visits.visit')} trailing={visit && <StatusChip {...visit.chip} />} />
-      }
+      header={<StackHeader title={t('visits.visit')} trailing={statusChip} />}
       footer={canDecide && decideButton}
       onRefresh={query.refetch}
     >

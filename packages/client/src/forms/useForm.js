@@ -86,6 +86,9 @@ export function useForm({
     isSubmitting: task.isRunning,
     error: failure?.error,
     errorText: getFormErrorText(),
+    hasFieldErrors:
+      Boolean(formik.status?.wasSubmitted) &&
+      Object.keys({...values, ...violations}).some(getFieldError),
     getField: name => ({
       name,
       value: getIn(values, name),

@@ -98,7 +98,6 @@ export function useBookingForm(organisation, visit) {
     organisationCaption: visit
       ? t('visits.meeting', {name: visit.hostName})
       : t('visits.booking.codeCaption', {code}),
-    hasFieldErrors: Object.keys(initialValues).some(name => form.getField(name).error),
     summaryText: form.values.start && formatVisitTime(buildBooking(form.values)),
     rescheduleWarning:
       visit &&

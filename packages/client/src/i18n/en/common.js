@@ -49,6 +49,7 @@ export const common = {
     message: 'Check your connection, then try again.',
     bar: 'No connection. What you see may be out of date.',
   },
+  checkFields: 'Check the marked fields.',
   loadFailed: 'This didn’t load',
   crash: {
     title: 'Something went wrong',

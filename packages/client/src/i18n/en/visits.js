@@ -135,7 +135,6 @@ export const visits = {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     purposePlaceholder: 'Interview, delivery, contract review…',
-    incomplete: 'Check the fields marked above.',
     submit: 'Request visit',
     requested: 'Visit requested',
     rescheduleTitle: 'Reschedule visit',

@@ -49,6 +49,7 @@ export const common = {
     message: 'Comprueba tu conexión y vuelve a intentarlo.',
     bar: 'Sin conexión. Lo que ves puede no estar al día.',
   },
+  checkFields: 'Revisa los campos marcados.',
   loadFailed: 'No se ha podido cargar',
   crash: {
     title: 'Algo ha salido mal',

@@ -137,7 +137,6 @@ export const visits = {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     purposePlaceholder: 'Entrevista, entrega, reunión…',
-    incomplete: 'Revisa los campos marcados.',
     submit: 'Solicitar visita',
     requested: 'Visita solicitada',
     rescheduleTitle: 'Reprogramar visita',

@@ -2,6 +2,7 @@ import {approvalsApi, listChainRules} from '@portico/client/approvals';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
+  CardListSkeleton,
   Icon,
   QueryView,
   Row,
@@ -26,7 +27,9 @@ export function ApprovalChainsScreen({navigation}) {
   return (
     <Screen header={<StackHeader title={t('approvals.chains.title')} />} onRefresh={query.refetch}>
       <Text color="textSecondary">{t('approvals.chains.subtitle')}</Text>
-      <QueryView query={query}>{({items}) => items.map(renderChain)}</QueryView>
+      <QueryView query={query} skeleton={<CardListSkeleton />}>
+        {({items}) => items.map(renderChain)}
+      </QueryView>
       <SectionHeader title={t('approvals.chains.rulesTitle')} />
       <Card>
         {listChainRules().map(({key, icon, text}) => (

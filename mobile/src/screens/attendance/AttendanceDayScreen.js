@@ -2,7 +2,6 @@ import {useAttendanceDay} from '@portico/client/attendance';
 import {useTranslation} from 'react-i18next';
 import {
   Card,
-  DetailSkeleton,
   Divider,
   IconButton,
   ListCard,
@@ -15,6 +14,7 @@ import {
 } from '../../components/index.js';
 import {CardHeading} from './CardHeading.js';
 import {DayActions} from './DayActions.js';
+import {DaySkeleton} from './DaySkeleton.js';
 import {PunchList} from './PunchList.js';
 import {ShiftFigures} from './ShiftFigures.js';
 
@@ -41,7 +41,7 @@ export function AttendanceDayScreen({navigation, route: {params}}) {
 
   return (
     <Screen header={header} footer={day && <DayActions day={day} />} onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<DaySkeleton />}>
         {() => (
           <>
             <Card>

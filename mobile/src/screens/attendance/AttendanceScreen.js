@@ -9,12 +9,12 @@ import {
   QueryView,
   Row,
   Screen,
-  Skeleton,
   StackHeader,
   StatusChip,
   TabHeader,
 } from '../../components/index.js';
 import {MonthCalendar} from './MonthCalendar.js';
+import {MonthCalendarSkeleton} from './MonthCalendarSkeleton.js';
 import {MonthDetails} from './MonthDetails.js';
 
 /** The Attendance tab, or with `personId` someone else's month on the stack. */
@@ -53,7 +53,7 @@ export function AttendanceScreen({navigation, route: {params = {}}}) {
           maxMonth={getCurrentMonth()}
           onChange={nextMonth => navigation.setParams({month: nextMonth})}
         />
-        <QueryView query={query} skeleton={<Skeleton height={296} radius={12} />}>
+        <QueryView query={query} skeleton={<MonthCalendarSkeleton />}>
           {() => (
             <>
               <MonthCalendar cells={history.cells} onSelect={openDay} />

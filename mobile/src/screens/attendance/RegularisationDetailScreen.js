@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   ConfirmationSheet,
-  DetailSkeleton,
   IconButton,
   QueryView,
   Screen,
   StackHeader,
 } from '../../components/index.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
+import {DaySkeleton} from './DaySkeleton.js';
 import {RegularisationComparison} from './RegularisationComparison.js';
 
 export function RegularisationDetailScreen({navigation, route}) {
@@ -39,7 +39,7 @@ export function RegularisationDetailScreen({navigation, route}) {
       footer={canCancel && cancelButton}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<DaySkeleton />}>
         {request => (
           <>
             <RegularisationComparison regularisation={request} />

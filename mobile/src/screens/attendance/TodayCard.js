@@ -1,10 +1,11 @@
 import {useErrorText} from '@portico/client/i18n';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Notice, Skeleton} from '../../components/index.js';
+import {Card, Divider, Notice} from '../../components/index.js';
 import {CardHeading} from './CardHeading.js';
 import {PunchButton} from './PunchButton.js';
 import {ShiftFigures} from './ShiftFigures.js';
+import {ShiftFiguresSkeleton} from './ShiftFiguresSkeleton.js';
 
 /** The button works before today's status has loaded, and when it fails to. */
 export function TodayCard({query, today}) {
@@ -22,7 +23,7 @@ export function TodayCard({query, today}) {
       />
       <Divider />
       {today && <ShiftFigures figures={today.figures} />}
-      {!today && !hasFailed && <Skeleton height={42} />}
+      {!today && !hasFailed && <ShiftFiguresSkeleton />}
       {hasFailed && (
         <Notice
           tone="warning"

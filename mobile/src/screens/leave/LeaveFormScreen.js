@@ -1,6 +1,6 @@
 import {useCurrentBalancesQuery} from '@portico/client/leave';
 import {useTranslation} from 'react-i18next';
-import {QueryView, Screen, StackHeader} from '../../components/index.js';
+import {FormSkeleton, QueryView, Screen, StackHeader} from '../../components/index.js';
 import {LeaveForm} from './LeaveForm.js';
 
 export function LeaveFormScreen({route}) {
@@ -10,7 +10,7 @@ export function LeaveFormScreen({route}) {
 
   return (
     <Screen header={<StackHeader title={t('leave.applyForLeave')} />}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

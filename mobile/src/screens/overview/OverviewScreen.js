@@ -4,7 +4,6 @@ import {useSiteOptions} from '@portico/client/sites';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  DetailSkeleton,
   FilterChips,
   IconButton,
   QueryView,
@@ -15,6 +14,7 @@ import {
 import {SetupSteps} from '../organisation/SetupSteps.js';
 import {AttentionList} from './AttentionList.js';
 import {GateActivity} from './GateActivity.js';
+import {OverviewSkeleton} from './OverviewSkeleton.js';
 import {OverviewStat} from './OverviewStat.js';
 import {TrendCard} from './TrendCard.js';
 
@@ -52,7 +52,7 @@ export function OverviewScreen({navigation}) {
           onChange={setSiteId}
         />
       )}
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<OverviewSkeleton />}>
         {() => (
           <>
             <Row align="stretch" isWrapping>

@@ -1,12 +1,6 @@
 import {useBooking} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {
-  DetailSkeleton,
-  EmptyState,
-  QueryView,
-  Screen,
-  StackHeader,
-} from '../../components/index.js';
+import {EmptyState, FormSkeleton, QueryView, Screen, StackHeader} from '../../components/index.js';
 import {BookingForm} from './BookingForm.js';
 import {OrganisationCodeForm} from './OrganisationCodeForm.js';
 
@@ -29,7 +23,7 @@ export function BookVisitScreen({route}) {
   if (lookup && !organisation) return <OrganisationCodeForm header={header} lookup={lookup} />;
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<FormSkeleton />}>
         {({name}) => (
           <EmptyState
             illustration="site"

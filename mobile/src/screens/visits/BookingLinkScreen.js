@@ -1,6 +1,6 @@
 import {useBookingLink} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {DetailSkeleton, Screen, StackHeader} from '../../components/index.js';
+import {FormSkeleton, Screen, StackHeader} from '../../components/index.js';
 
 export function BookingLinkScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -8,7 +8,7 @@ export function BookingLinkScreen({navigation, route}) {
 
   return (
     <Screen header={<StackHeader title={t('visits.book')} />}>
-      <DetailSkeleton />
+      <FormSkeleton />
     </Screen>
   );
 }

@@ -1,15 +1,9 @@
 import {useVisitCard} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {
-  DetailSkeleton,
-  EmptyState,
-  QueryView,
-  Screen,
-  StackHeader,
-  Text,
-} from '../../components/index.js';
+import {EmptyState, QueryView, Screen, StackHeader, Text} from '../../components/index.js';
 import {ThemeOverride} from '../../theme/index.js';
 import {QrCard} from './QrCard.js';
+import {QrCardSkeleton} from './QrCardSkeleton.js';
 import {useFullBrightness} from './useFullBrightness.js';
 
 export function VisitCardScreen({navigation, route}) {
@@ -21,7 +15,7 @@ export function VisitCardScreen({navigation, route}) {
   if (!card) {
     return (
       <Screen header={<StackHeader title={t('visits.card.title')} leading="close" />}>
-        <QueryView query={query} skeleton={<DetailSkeleton />}>
+        <QueryView query={query} skeleton={<QrCardSkeleton />}>
           {() => (
             <EmptyState
               illustration="visits"

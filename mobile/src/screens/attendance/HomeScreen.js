@@ -4,6 +4,7 @@ import {useUpcomingVisitors} from '@portico/client/visits';
 import {GreetingHeader, Row, Screen, StatCard} from '../../components/index.js';
 import {useOpenScreen} from '../../navigation/useOpenScreen.js';
 import {FaceNotice} from './FaceNotice.js';
+import {RecentHours} from './RecentHours.js';
 import {SetupPrompt} from './SetupPrompt.js';
 import {TodayCard} from './TodayCard.js';
 import {UpcomingVisitors} from './UpcomingVisitors.js';
@@ -27,6 +28,7 @@ export function HomeScreen() {
         ))}
       </Row>
       <UpcomingVisitors list={visitors} />
+      {today?.hasRecentHours && <RecentHours chart={today.chart} />}
     </Screen>
   );
 }

@@ -35,6 +35,16 @@ test('shows pending approvals, activities and upcoming visitors', async () => {
   expect(screen.getByRole('button', {name: '1 Activities'})).toBeOnTheScreen();
 });
 
+test('charts the hours of recent days', async () => {
+  const {server, person} = await setUpEmployee();
+  await recordShift(server, person, '2027-03-01T09:02Z', '2027-03-01T17:30Z');
+  server.clock.setTime('2027-03-02T08:55Z');
+
+  await renderApp({server, person});
+
+  expect(await screen.findByRole('heading', {name: 'Hours, last 7 days'})).toBeOnTheScreen();
+});
+
 test('counts the time worked while checked in', async () => {
   const {server, person} = await setUpEmployee();
   await recordShift(server, person, '2027-03-01T09:02Z');

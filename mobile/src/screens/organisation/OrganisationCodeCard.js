@@ -3,12 +3,15 @@ import {useOrganisationCode} from '@portico/client/organisation';
 import {useServices} from '@portico/client/services';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import {Button, Card, CopyField, Text} from '../../components/index.js';
+import {useStyles} from '../../theme/index.js';
 
 export function OrganisationCodeCard() {
   const {t} = useTranslation();
   const {files} = useServices();
-  const {code, shareText} = useOrganisationCode();
+  const styles = useStyles(createStyles);
+  const {code, link, shareText} = useOrganisationCode();
   const sharing = useAction(() => files.shareText(shareText));
 
   return (
@@ -22,6 +25,9 @@ export function OrganisationCodeCard() {
         </Text>
       </View>
       <CopyField label={t('organisation.code.label')} value={code} isProminent />
+      <View accessible role="img" aria-label={t('organisation.code.qrLabel')} style={styles.qrCode}>
+        <QRCode value={link} size={148} quietZone={16} />
+      </View>
       <Button
         label={t('organisation.code.share')}
         icon="share-variant-outline"
@@ -32,3 +38,7 @@ export function OrganisationCodeCard() {
     </Card>
   );
 }
+
+const createStyles = ({radius}) => ({
+  qrCode: {alignSelf: 'center', overflow: 'hidden', borderRadius: radius.control},
+});

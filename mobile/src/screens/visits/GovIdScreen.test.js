@@ -39,6 +39,16 @@ test.each([
   expect(screen.getByRole('button', {name: nextStep})).toBeOnTheScreen();
 });
 
+test('accepts a picture from the photo library in place of a scan', async () => {
+  await renderIdForm();
+  deviceState.pickedFile = {path: '/cache/passport.jpg', mime: 'image/jpeg'};
+
+  await pressButton('Choose a file: Photo page');
+  await pressButton('Verify my ID');
+
+  expect(screen.getByRole('heading', {name: 'ID verified'})).toBeOnTheScreen();
+});
+
 test('a national ID card needs both sides', async () => {
   const server = await renderIdForm();
   await pressByRole('radio', 'National ID card');

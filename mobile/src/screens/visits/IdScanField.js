@@ -17,7 +17,7 @@ import {useIdScanner} from './useIdScanner.js';
 export function IdScanField({label, field}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {startScan, isCameraDenied} = useIdScanner(field);
+  const {startScan, choosePhoto, isCameraDenied} = useIdScanner(field);
 
   const scanTarget = (
     <Card
@@ -61,6 +61,14 @@ export function IdScanField({label, field}) {
         />
       )}
       {preview ?? scanTarget}
+      <Button
+        label={t('govId.scan.chooseFile')}
+        accessibilityLabel={`${t('govId.scan.chooseFile')}: ${label}`}
+        icon="image-outline"
+        variant="text"
+        isCompact
+        onPress={choosePhoto}
+      />
     </FieldFrame>
   );
 }

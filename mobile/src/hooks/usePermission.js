@@ -1,23 +1,19 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {appState} from '../services/appState.js';
 import {hasPermission, requestPermission} from '../services/permissions.js';
 
-const toStatus = isGranted => (isGranted ? 'granted' : 'denied');
+const convertToStatus = isGranted => (isGranted ? 'granted' : 'denied');
 
 /** Requests a permission on mount, and checks it again on each return to the foreground. */
 export function usePermission(name) {
   const [status, setStatus] = useState('pending');
 
-  const request = useCallback(async () => {
-    setStatus(toStatus(await requestPermission(name)));
+  useEffect(() => {
+    requestPermission(name).then(isGranted => setStatus(convertToStatus(isGranted)));
+    return appState.subscribe(async isActive => {
+      if (isActive) setStatus(convertToStatus(await hasPermission(name)));
+    });
   }, [name]);
 
-  useEffect(() => {
-    request();
-    return appState.subscribe(async isActive => {
-      if (isActive) setStatus(toStatus(await hasPermission(name)));
-    });
-  }, [name, request]);
-
-  return {status, request};
+  return {status};
 }

@@ -14,7 +14,7 @@ export function WelcomeScreen({navigation}) {
   const {language} = useAppearanceSettings();
   const otherLanguage = language.options.find(option => option.value !== language.value);
 
-  function continueTo(nextScreen) {
+  function openNextScreen(nextScreen) {
     if (serverUrl) navigation.navigate(nextScreen);
     else navigation.navigate('ServerAddress', {nextScreen});
   }
@@ -30,12 +30,12 @@ export function WelcomeScreen({navigation}) {
   );
   const footer = (
     <>
-      <Button label={t('auth.welcome.start')} onPress={() => continueTo('Email')} />
+      <Button label={t('auth.welcome.start')} onPress={() => openNextScreen('Email')} />
       <Button
         label={t('auth.welcome.pairKiosk')}
         variant="text"
         isCompact
-        onPress={() => continueTo('KioskPairing')}
+        onPress={() => openNextScreen('KioskPairing')}
       />
     </>
   );

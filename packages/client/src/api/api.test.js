@@ -1,4 +1,4 @@
-import {beforeEach, describe, expect, it} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createAxiosError, createTestClient, EMPLOYEE} from '../../test/createTestClient.js';
 import {endSession, selectAccountStage, startPersonSession} from '../session/index.js';
 import {STORAGE_KEYS} from '../storage/index.js';
@@ -36,7 +36,7 @@ beforeEach(async () => {
 });
 
 describe('requests', () => {
-  it('carries the bearer token and a 15 s timeout', async () => {
+  test('carries the bearer token and a 15 s timeout', async () => {
     await sendRead({url: '/sites'});
 
     expect(listConfigs()[0]).toMatchObject({
@@ -46,13 +46,13 @@ describe('requests', () => {
     });
   });
 
-  it('drops blank params and keeps false and 0', async () => {
+  test('drops blank params and keeps false and 0', async () => {
     await sendRead({url: '/sites', params: {search: '', siteId: null, active: false, level: 0}});
 
     expect(listConfigs()[0].params).toEqual({active: false, level: 0});
   });
 
-  it('repeats a multipart field for each array element', async () => {
+  test('repeats a multipart field for each array element', async () => {
     await sendWrite({
       url: '/face/enrol',
       form: {frames: [new Blob(['a']), new Blob(['b'])], lat: 0},
@@ -63,7 +63,7 @@ describe('requests', () => {
 });
 
 describe('errors', () => {
-  it.each([
+  test.each([
     ['ERR_NETWORK', 'NO_CONNECTION'],
     ['ECONNABORTED', 'TIMEOUT'],
   ])('maps the axios code %s to %s', async (axiosCode, expectedCode) => {
@@ -72,7 +72,7 @@ describe('errors', () => {
     expect((await sendWrite(WRITE)).error.code).toBe(expectedCode);
   });
 
-  it.each([
+  test.each([
     [200, 'NO_CONNECTION'],
     [413, 'PAYLOAD_TOO_LARGE'],
     [502, 'NO_CONNECTION'],
@@ -83,7 +83,7 @@ describe('errors', () => {
     expect((await sendWrite(WRITE)).error.code).toBe(expectedCode);
   });
 
-  it('ends the session as expired on a 401', async () => {
+  test('ends the session as expired on a 401', async () => {
     services.httpAdapter.mockResolvedValue({status: 401, data: {error: {code: 'UNAUTHENTICATED'}}});
 
     await sendWrite(WRITE);
@@ -91,7 +91,7 @@ describe('errors', () => {
     expect(store.getState().session).toMatchObject({credentials: null, isExpired: true});
   });
 
-  it('ignores a 401 that answers an earlier session', async () => {
+  test('ignores a 401 that answers an earlier session', async () => {
     services.httpAdapter.mockImplementation(async () => {
       await store.dispatch(startPersonSession({token: 'token-2', person: EMPLOYEE}));
       return {status: 401, data: {}};
@@ -104,7 +104,7 @@ describe('errors', () => {
 });
 
 describe('Idempotency-Key', () => {
-  it.each([
+  test.each([
     ['a timeout', () => Promise.reject(createAxiosError('ECONNABORTED'))],
     ['a lost connection', () => Promise.reject(NETWORK_ERROR)],
     ['a 500', async () => ({status: 500, data: {}})],
@@ -117,7 +117,7 @@ describe('Idempotency-Key', () => {
     expect(listKeys()).toEqual([expect.any(String), listKeys()[0]]);
   });
 
-  it.each([200, 422])('is new after a %i', async status => {
+  test.each([200, 422])('is new after a %i', async status => {
     services.httpAdapter.mockResolvedValueOnce({status, data: {}});
 
     await sendWrite(WRITE);
@@ -126,7 +126,7 @@ describe('Idempotency-Key', () => {
     expect(new Set(listKeys()).size).toBe(2);
   });
 
-  it('is new when the retry has another file', async () => {
+  test('is new when the retry has another file', async () => {
     services.httpAdapter.mockRejectedValueOnce(NETWORK_ERROR);
 
     await sendWrite({url: '/face/enrol', form: {frames: new Blob(['a'])}});
@@ -135,7 +135,7 @@ describe('Idempotency-Key', () => {
     expect(new Set(listKeys()).size).toBe(2);
   });
 
-  it('is new after another write to the resource', async () => {
+  test('is new after another write to the resource', async () => {
     services.httpAdapter.mockRejectedValueOnce(NETWORK_ERROR);
 
     await sendWrite({url: '/employees/1/deactivate'});
@@ -145,7 +145,7 @@ describe('Idempotency-Key', () => {
     expect(new Set(listKeys()).size).toBe(3);
   });
 
-  it('is the idempotencyKey of the request when it has one', async () => {
+  test('is the idempotencyKey of the request when it has one', async () => {
     await sendWrite({...WRITE, idempotencyKey: 'queued-item-1'});
 
     expect(listKeys()).toEqual(['queued-item-1']);
@@ -157,7 +157,7 @@ describe('persisted replies', () => {
     services.httpAdapter.mockResolvedValue({status: 200, data: {qrPayload: 'signed'}});
   });
 
-  it('answer after a restart without a connection', async () => {
+  test('answer after a restart without a connection', async () => {
     await sendPersistentRead('/visits/1');
 
     await restartOffline();
@@ -165,7 +165,7 @@ describe('persisted replies', () => {
     expect((await sendPersistentRead('/visits/1')).data).toEqual({qrPayload: 'signed'});
   });
 
-  it('shorten the timeout of a first load but not of a refetch', async () => {
+  test('shorten the timeout of a first load but not of a refetch', async () => {
     await sendPersistentRead('/visits/1');
     await restartOffline();
 
@@ -176,13 +176,13 @@ describe('persisted replies', () => {
     expect(listConfigs().map(config => config.timeout)).toEqual([15000, 4000, 15000]);
   });
 
-  it('exclude an endpoint without the persist option', async () => {
+  test('exclude an endpoint without the persist option', async () => {
     await sendRead({url: '/gov-ids/1'});
 
     expect(await services.responseStorage.getItem(STORAGE_KEYS.responses)).not.toContain('signed');
   });
 
-  it('do not replace a refusal by the server', async () => {
+  test('do not replace a refusal by the server', async () => {
     await sendPersistentRead('/visits/1');
     await restartOffline();
 
@@ -191,7 +191,7 @@ describe('persisted replies', () => {
     expect((await sendPersistentRead('/visits/1')).error.code).toBe('NOT_FOUND');
   });
 
-  it('are removed when the session ends', async () => {
+  test('are removed when the session ends', async () => {
     await sendPersistentRead('/visits/1');
 
     store.dispatch(endSession());
@@ -199,7 +199,7 @@ describe('persisted replies', () => {
     await expect.poll(() => services.responseStorage.getItem(STORAGE_KEYS.responses)).toBeNull();
   });
 
-  it('lose the oldest entry beyond the limit', async () => {
+  test('lose the oldest entry beyond the limit', async () => {
     for (let index = 0; index <= MAX_CACHED_RESPONSE_COUNT; index += 1) {
       await sendPersistentRead(`/visits/${index}`);
     }
@@ -209,7 +209,7 @@ describe('persisted replies', () => {
     expect((await sendPersistentRead('/visits/0')).error.code).toBe('NO_CONNECTION');
   });
 
-  it('keep the person beyond the limit', async () => {
+  test('keep the person beyond the limit', async () => {
     for (let index = 0; index <= MAX_CACHED_RESPONSE_COUNT; index += 1) {
       await sendPersistentRead(`/visits/${index}`);
     }

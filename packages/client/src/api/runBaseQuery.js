@@ -46,7 +46,7 @@ async function sendBaseRequest(request, {getState, extra, signal, queryCacheKey}
 
 /**
  * The RTK Query base query. `request` is `{url, method, params, body, form, idempotencyKey,
- * timeoutMs}`. With `options.persist`, the last reply stands in while the server is unreachable.
+ * timeoutMs}`. With `options.persist`, the cached reply is used while the server is unreachable.
  */
 export async function runBaseQuery(request, queryApi, options) {
   const {dispatch, getState, extra, signal} = queryApi;

@@ -1,9 +1,9 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {COLORS} from '../theme/index.js';
 import {createIllustrationSvg, createResultAnimation, ILLUSTRATION_NAMES} from './index.js';
 
 describe('createIllustrationSvg', () => {
-  it.each(ILLUSTRATION_NAMES)('paints %s with theme colours only', name => {
+  test.each(ILLUSTRATION_NAMES)('paints %s with theme colours only', name => {
     const svg = createIllustrationSvg(name, COLORS.dark);
 
     const paints = [...svg.matchAll(/ (?:fill|stroke)="([^"]*)"/g)].map(match => match[1]);
@@ -11,13 +11,13 @@ describe('createIllustrationSvg', () => {
     expect(['none', ...Object.values(COLORS.dark)]).toEqual(expect.arrayContaining(paints));
   });
 
-  it('throws for an unknown name', () => {
+  test('throws for an unknown name', () => {
     expect(() => createIllustrationSvg('sunset', COLORS.light)).toThrow('received sunset');
   });
 });
 
 describe('createResultAnimation', () => {
-  it('converts the tone of the status to Lottie colour channels', () => {
+  test('converts the tone of the status to Lottie colour channels', () => {
     const animation = createResultAnimation('failure', {...COLORS.light, danger: '#FF0033'});
 
     const fill = animation.layers.at(-1).shapes.find(shape => shape.ty === 'fl');

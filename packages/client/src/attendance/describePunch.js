@@ -2,7 +2,10 @@ import {formatDistance} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 import {formatShiftTime} from './formatShift.js';
 
-const PUNCH_STYLES = {in: {icon: 'login', tone: 'success'}, out: {icon: 'logout', tone: 'accent'}};
+const PUNCH_APPEARANCES = {
+  in: {icon: 'login', tone: 'success'},
+  out: {icon: 'logout', tone: 'accent'},
+};
 
 export function describePunchLocation({siteName, distanceM}) {
   return i18n.t('attendance.mark.result.locationDetail', {
@@ -15,7 +18,7 @@ export function describePunchLocation({siteName, distanceM}) {
 export function describePunch(punch, date) {
   return {
     id: punch.id,
-    ...PUNCH_STYLES[punch.type],
+    ...PUNCH_APPEARANCES[punch.type],
     title: i18n.t(`attendance.day.punch.${punch.type}`, {time: formatShiftTime(punch.at, date)}),
     subtitle: describePunchLocation(punch),
   };

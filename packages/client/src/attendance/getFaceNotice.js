@@ -1,6 +1,6 @@
 import {i18n} from '../i18n/index.js';
 
-const NOTICE_STYLES = {
+const NOTICE_APPEARANCES = {
   enrol: {tone: 'primary', icon: 'face-recognition', hasAction: true},
   outdated: {tone: 'warning', icon: 'file-document-outline', hasAction: true},
   held: {tone: 'warning', icon: 'timer-sand'},
@@ -20,7 +20,7 @@ function getNoticeKey({faceStatus, face: {consentStatus, enrolmentStatus}}) {
 export function getFaceNotice(person) {
   const key = getNoticeKey(person);
   if (!key) return null;
-  const {tone, icon, hasAction} = NOTICE_STYLES[key];
+  const {tone, icon, hasAction} = NOTICE_APPEARANCES[key];
   return {
     tone,
     icon,

@@ -1,6 +1,6 @@
 import {i18n} from '../i18n/index.js';
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   present: {tone: 'success', icon: 'check'},
   in_progress: {tone: 'success', icon: 'timer-outline'},
   partial: {tone: 'warning', icon: 'circle-half-full'},
@@ -14,5 +14,5 @@ const STATUS_STYLES = {
 
 /** `status` is a day's status, or `in_progress` for a shift that has not ended. */
 export function getStatusChip(status) {
-  return {label: i18n.t(`attendance.statuses.${status}`), ...STATUS_STYLES[status]};
+  return {label: i18n.t(`attendance.statuses.${status}`), ...STATUS_APPEARANCES[status]};
 }

@@ -28,7 +28,7 @@ export function useMarkAttendance() {
   const [state, setState] = useState({step: 'locating'});
 
   async function runPrecheck(punchType) {
-    // These two come first, so that nobody is asked for their location in vain.
+    // These two checks come first, to avoid a location prompt for a mark that must fail.
     if (!isOnline) throw new ClientError('NO_CONNECTION');
     const faceRefusal = findCheckRefusal({
       ...person.face,
@@ -42,7 +42,7 @@ export function useMarkAttendance() {
     return {step: 'capturing', punchType, position, locatedAt: Date.now()};
   }
 
-  async function start(punchType) {
+  async function startPrecheck(punchType) {
     setState({step: 'locating'});
     setState(await runPrecheck(punchType).catch(error => ({step: 'refused', error})));
   }
@@ -62,7 +62,7 @@ export function useMarkAttendance() {
     if (isAttendanceRefusal(error)) setState({step: 'refused', error});
   }
 
-  const startOnMount = useEffectEvent(start);
+  const startOnMount = useEffectEvent(startPrecheck);
   useEffect(() => {
     startOnMount();
   }, []);
@@ -78,7 +78,7 @@ export function useMarkAttendance() {
       onSuccess: record => setState({step: 'done', record}),
       onError: handleCaptureError,
     },
-    choosePunchType: start,
-    retry: () => start(),
+    choosePunchType: startPrecheck,
+    retry: () => startPrecheck(),
   };
 }

@@ -28,7 +28,7 @@ export function useCodeEntry(email) {
   async function signIn(digits) {
     setError(null);
     const session = await verifyCode({email, code: digits, deviceId, language}).unwrap();
-    // The account's language wins, as the server writes its notifications in it.
+    // The account's language takes precedence, as the server writes its notifications in it.
     if (session.person.language !== language) await setLanguage(session.person.language);
     await dispatch(startPersonSession(session));
   }

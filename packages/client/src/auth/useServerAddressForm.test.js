@@ -1,6 +1,6 @@
 // @vitest-environment happy-dom
 import {act} from '@testing-library/react';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {renderClientHook} from '../../test/renderClientHook.js';
 import {selectServerUrl} from '../session/index.js';
 import {useServerAddressForm} from './useServerAddressForm.js';
@@ -15,7 +15,7 @@ async function submitAddress(address, serviceOverrides) {
   };
 }
 
-it.each([
+test.each([
   ['Gate.Northwind.test', 'https://gate.northwind.test'],
   ['https://northwind.test:8443/visit/K7M2QX', 'https://northwind.test:8443'],
   ['http://localhost:3000/', 'http://localhost:3000'],
@@ -23,13 +23,13 @@ it.each([
   expect((await submitAddress(address)).serverUrl).toBe(expectedUrl);
 });
 
-it('refuses http when isHttpsRequired is set', async () => {
+test('refuses http when isHttpsRequired is set', async () => {
   const {error} = await submitAddress('http://northwind.test', {isHttpsRequired: true});
 
   expect(error).toBe('Use an address that starts with https://');
 });
 
-it('keeps the current address when no server answers at the new one', async () => {
+test('keeps the current address when no server answers at the new one', async () => {
   const outcome = await submitAddress('northwind.test', {httpAdapter: async () => ({status: 404})});
 
   expect(outcome).toEqual({

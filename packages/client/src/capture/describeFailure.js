@@ -28,7 +28,7 @@ function describeReason({t, getErrorText}, error) {
   return {title, message: getErrorText(error)};
 }
 
-function describeRemainingTries(t, count, isEnrolment) {
+function describeRemainingAttempts(t, count, isEnrolment) {
   if (count === undefined) return null;
   const key = isEnrolment ? 'face.enrolmentTries' : 'face.checkTries';
   return count === 0
@@ -56,7 +56,7 @@ export function describeFailure(translators, error, {isEnrolment, offlineMessage
     status: 'failure',
     ...describeReason(translators, error),
     illustration: CAMERA_CODES.includes(code) ? 'camera' : null,
-    notice: describeRemainingTries(t, details?.remainingAttempts, isEnrolment),
+    notice: describeRemainingAttempts(t, details?.remainingAttempts, isEnrolment),
     canRetry: details?.remainingAttempts !== 0 && !ACCOUNT_REFUSAL_CODES.includes(code),
   };
 }

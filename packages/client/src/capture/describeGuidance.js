@@ -6,7 +6,7 @@ const CHECKS = [
   {key: 'oneFace', issues: ['several_faces']},
 ];
 
-const CHECK_STYLES = {
+const CHECK_APPEARANCES = {
   pending: {tone: 'neutral', icon: 'circle-outline'},
   passed: {tone: 'success', icon: 'check-circle'},
   failed: {tone: 'warning', icon: 'alert-circle'},
@@ -20,8 +20,8 @@ function getCheckStatus(check, issues) {
 function describeCheck(t, check, issues) {
   const status = getCheckStatus(check, issues);
   const label = t(`face.capture.checks.${check.key}`);
-  const accessibleLabel = t(`face.capture.checkStatuses.${status}`, {label});
-  return {key: check.key, label, accessibleLabel, ...CHECK_STYLES[status]};
+  const accessibilityLabel = t(`face.capture.checkStatuses.${status}`, {label});
+  return {key: check.key, label, accessibilityLabel, ...CHECK_APPEARANCES[status]};
 }
 
 function describeHint(t, {phase, issues, frames, isFrameRequested}, isVisible) {

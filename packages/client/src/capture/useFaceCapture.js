@@ -20,7 +20,7 @@ function useSubmission(
   });
 
   const handleFailure = useEffectEvent(error => {
-    // A refusal can use up a try or lock the face.
+    // A refusal can consume an attempt or lock the face.
     dispatchToStore(api.util.invalidateTags(['Me']));
     dispatch({type: 'submissionFailed', error});
     onError?.(error);

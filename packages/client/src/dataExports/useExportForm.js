@@ -12,7 +12,7 @@ import {useDownload} from '../api/index.js';
 import {useForm} from '../forms/index.js';
 
 const MIME_TYPES = {csv: 'text/csv', json: 'application/json'};
-const DATASET_STYLES = {
+const DATASET_APPEARANCES = {
   attendance: {icon: 'clock-check-outline', tone: 'success'},
   leave: {icon: 'beach', tone: 'accent'},
   activities: {icon: 'clipboard-text-outline', tone: 'warning'},
@@ -73,7 +73,7 @@ export function useExportForm() {
     datasets: {
       options: DATASET_NAMES.map(value => ({
         value,
-        ...DATASET_STYLES[value],
+        ...DATASET_APPEARANCES[value],
         label: t(`dataExports.datasets.${value}.label`),
         description: t(`dataExports.datasets.${value}.description`),
       })),

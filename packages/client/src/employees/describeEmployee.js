@@ -4,7 +4,7 @@ import {i18n} from '../i18n/index.js';
 // Every member has the employee role, so only these are chosen or worth showing.
 const OPTIONAL_ROLES = ['approver', 'admin'];
 const ROLE_TONES = {employee: 'neutral', approver: 'accent', admin: 'primary'};
-const FACE_STATUS_STYLES = {
+const FACE_STATUS_APPEARANCES = {
   none: {tone: 'warning', icon: 'clock-outline'},
   enrolled: {tone: 'success', icon: 'check'},
   locked: {tone: 'danger', icon: 'lock-outline'},
@@ -28,7 +28,10 @@ export function describeEmployee(employee) {
     ...employee,
     roleChips: describeRoles(employee.roles),
     statusChip: active
-      ? {label: i18n.t(`employees.faceStatuses.${faceStatus}`), ...FACE_STATUS_STYLES[faceStatus]}
+      ? {
+          label: i18n.t(`employees.faceStatuses.${faceStatus}`),
+          ...FACE_STATUS_APPEARANCES[faceStatus],
+        }
       : {label: i18n.t('employees.deactivated'), tone: 'neutral'},
   };
 }

@@ -8,7 +8,7 @@ const TERM_ICONS = {
 };
 
 /** Selects the wording of the face texts. */
-export function getAudience(person) {
+export function getTextVariant(person) {
   return person.kind === 'employee' ? 'employee' : 'visitor';
 }
 
@@ -19,6 +19,6 @@ export function listConsentTerms(t, person) {
     icon,
     tone: 'primary',
     title: t(`face.consent.${key}.title`),
-    message: t(`face.consent.${key}.${getAudience(person)}`, values),
+    message: t(`face.consent.${key}.${getTextVariant(person)}`, values),
   }));
 }

@@ -1,6 +1,6 @@
 import {findEnrolmentRefusal, MAX_DAILY_ENROLMENT_TRIES} from '@portico/domain/face';
 import {formatDateTime} from '../format/index.js';
-import {getAudience, listConsentTerms} from './consentTerms.js';
+import {getTextVariant, listConsentTerms} from './consentTerms.js';
 
 export const STEPS_BY_REFUSAL_CODE = {
   CONSENT_REQUIRED: 'consent',
@@ -52,13 +52,13 @@ const STEP_DESCRIBERS = {
   enrolled: (t, person) => ({
     status: 'success',
     title: t('face.outcomes.enrolled.title'),
-    message: t(`face.outcomes.enrolled.${getAudience(person)}`),
+    message: t(`face.outcomes.enrolled.${getTextVariant(person)}`),
     points: listPoints(t, 'face.outcomes.enrolled', CONFIRMATION_ICONS, 'success'),
   }),
   declined: (t, person) => ({
     illustration: 'approvals',
     title: t('face.outcomes.declined.title'),
-    message: t(`face.outcomes.declined.${getAudience(person)}`),
+    message: t(`face.outcomes.declined.${getTextVariant(person)}`),
   }),
   held: t => ({status: 'pending', ...translateTexts(t, 'face.outcomes.held')}),
   locked: t => ({

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {formatDate} from '../format/index.js';
 import {useConfirmation} from '../forms/index.js';
 import {usePerson} from '../session/index.js';
-import {getAudience, listConsentTerms} from './consentTerms.js';
+import {getTextVariant, listConsentTerms} from './consentTerms.js';
 import {describeEnrolmentStep} from './enrolmentSteps.js';
 import {faceApi} from './faceApi.js';
 import {useResetRequest} from './useResetRequest.js';
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   enrolled: {tone: 'success', icon: 'check-circle'},
   held: {tone: 'warning', icon: 'timer-sand'},
   locked: {tone: 'danger', icon: 'lock-outline'},
@@ -19,7 +19,7 @@ function describeOwnFace(t, {name, faceStatus, face}, {portrait, enrolledAt, con
   return {
     name,
     portrait,
-    chip: {label: t(`face.settings.statuses.${status}.label`), ...STATUS_STYLES[status]},
+    chip: {label: t(`face.settings.statuses.${status}.label`), ...STATUS_APPEARANCES[status]},
     statusText: t(`face.settings.statuses.${status}.message`, {
       date: enrolledAt && formatDate(enrolledAt),
     }),
@@ -54,7 +54,7 @@ export function useFaceSettings({openEnrolment}) {
   const withdrawal = useConfirmation({
     describe: () => ({
       title: t('face.settings.withdraw.title'),
-      message: t(`face.settings.withdraw.${getAudience(person)}`),
+      message: t(`face.settings.withdraw.${getTextVariant(person)}`),
       confirmLabel: t('face.settings.withdraw.confirm'),
     }),
     onConfirm: () => withdrawConsent().unwrap(),

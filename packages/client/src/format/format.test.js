@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
+import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {translations as en} from '../i18n/en/index.js';
 import {translations as es} from '../i18n/es/index.js';
 import {activateLanguage} from '../i18n/index.js';
@@ -12,11 +12,11 @@ beforeEach(async () => {
 
 afterEach(() => vi.useRealTimers());
 
-it('shows an instant in its own UTC offset', () => {
+test('shows an instant in its own UTC offset', () => {
   expect(format.formatDateTime('2027-03-01T00:02:00+05:30')).toBe('1 Mar 2027, 00:02');
 });
 
-it.each([
+test.each([
   ['2027-03-02T07:30:00+10:00', 'Today'],
   ['2027-03-01T23:00:00+10:00', 'Yesterday'],
   ['2027-03-02T00:00:00+00:00', 'Tomorrow'],
@@ -26,7 +26,7 @@ it.each([
   expect(format.formatRelativeDay(instant)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['2027-04-02', '2027-04-02', '2 April'],
   ['2027-03-15', '2027-03-17', '15–17 March'],
   ['2027-03-30', '2027-04-02', '30 Mar – 2 Apr'],
@@ -35,7 +35,7 @@ it.each([
   expect(format.formatDateRange(from, to)).toBe(expectedText);
 });
 
-it('formats any duration so that it parses back to the same minutes', () => {
+test('formats any duration so that it parses back to the same minutes', () => {
   fc.assert(
     fc.property(fc.nat(100000), durationMinutes => {
       const [, hours, minutes] = format
@@ -46,7 +46,7 @@ it('formats any duration so that it parses back to the same minutes', () => {
   );
 });
 
-it.each([
+test.each([
   ['Meera Nair', 'MN'],
   ['ángel de la Cruz', 'ÁC'],
   ['𠮷田', '𠮷'],
@@ -58,7 +58,7 @@ it.each([
 describe('in Spanish', () => {
   beforeEach(() => activateLanguage('es', es));
 
-  it.each([
+  test.each([
     ['formatLongDate', '2027-03-01', 'Lunes, 1 de marzo'],
     ['formatWeekdayDate', '2027-03-01', 'Lun 1 mar'],
     ['formatMonth', '2027-03', 'Marzo de 2027'],

@@ -1,7 +1,7 @@
 // @vitest-environment happy-dom
 import {emailField, numberField} from '@portico/domain/validation';
 import {act} from '@testing-library/react';
-import {expect, it, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {object} from 'yup';
 import {renderClientHook} from '../../test/renderClientHook.js';
 import {useForm} from './useForm.js';
@@ -17,7 +17,7 @@ async function renderForm(onSubmit = vi.fn(), options) {
   return result;
 }
 
-it('submits the values cast by the schema', async () => {
+test('submits the values cast by the schema', async () => {
   const onSubmit = vi.fn();
   const form = await renderForm(onSubmit);
 
@@ -26,7 +26,7 @@ it('submits the values cast by the schema', async () => {
   expect(onSubmit).toHaveBeenCalledWith({email: 'meera@example.test', radiusM: 200});
 });
 
-it('submits once on a double press', async () => {
+test('submits once on a double press', async () => {
   const onSubmit = vi.fn();
   const form = await renderForm(onSubmit);
 
@@ -35,7 +35,7 @@ it('submits once on a double press', async () => {
   expect(onSubmit).toHaveBeenCalledOnce();
 });
 
-it('shows no error while a field is being typed in', async () => {
+test('shows no error while a field is being typed in', async () => {
   const form = await renderForm();
 
   act(() => form.current.setValue('radiusM', '2'));
@@ -43,7 +43,7 @@ it('shows no error while a field is being typed in', async () => {
   expect(form.current.getField('radiusM').error).toBeUndefined();
 });
 
-it('shows the translated rule once an edited field loses focus', async () => {
+test('shows the translated rule once an edited field loses focus', async () => {
   const form = await renderForm();
 
   act(() => form.current.setValue('radiusM', '2'));
@@ -52,7 +52,7 @@ it('shows the translated rule once an edited field loses focus', async () => {
   expect(form.current.getField('radiusM').error).toBe('Enter 50 or more');
 });
 
-it('shows a server field error on its field only', async () => {
+test('shows a server field error on its field only', async () => {
   const form = await renderForm(() => Promise.reject(EMAIL_REFUSAL));
 
   await act(() => form.current.submit());
@@ -61,7 +61,7 @@ it('shows a server field error on its field only', async () => {
   expect(form.current.errorText).toBeUndefined();
 });
 
-it('clears a server field error when the value changes', async () => {
+test('clears a server field error when the value changes', async () => {
   const form = await renderForm(() => Promise.reject(EMAIL_REFUSAL));
   await act(() => form.current.submit());
 
@@ -70,7 +70,7 @@ it('clears a server field error when the value changes', async () => {
   expect(form.current.getField('email').error).toBeUndefined();
 });
 
-it('keeps the values and shows errorText after a failure', async () => {
+test('keeps the values and shows errorText after a failure', async () => {
   const form = await renderForm(() => Promise.reject({code: 'NO_CONNECTION'}));
   act(() => form.current.setValue('radiusM', '300'));
 

@@ -54,7 +54,7 @@ export function useKioskAdmin() {
   const removal = useKioskConfirmation('remove', removeKiosk);
   const codeRenewal = useAction(async ({id}) => setPairing(await renewPairingCode(id).unwrap()));
   const list = usePagedList(gateApi.endpoints.listKiosks, {}, {mapItem: describeKiosk});
-  // No event announces a kiosk that has gone silent.
+  // No event announces a missed kiosk heartbeat.
   gateApi.endpoints.listKiosks.useInfiniteQuerySubscription(
     {},
     {pollingInterval: 1000 * KIOSK_HEARTBEAT_SECONDS},

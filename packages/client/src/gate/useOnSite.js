@@ -35,7 +35,7 @@ export function useOnSite({onRollCall}) {
       const {people, generatedAt} = await fetchRollCall({siteId}).unwrap();
       return createRollCall(people.map(describePersonOnSite), generatedAt);
     } catch (error) {
-      // Without a connection the last list serves, but only if it leaves nobody out.
+      // Without a connection the cached list is the fallback, but only if it is complete.
       const isListComplete = firstPage && !list.hasMore && !kind;
       if (!isConnectionError(error) || !isListComplete) throw error;
       return createRollCall(list.items, firstPage.generatedAt);

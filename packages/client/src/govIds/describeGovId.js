@@ -5,7 +5,7 @@ const VERIFIED = {result: 'success', tone: 'success', icon: 'shield-check', need
 const IN_REVIEW = {result: 'pending', tone: 'warning', icon: 'timer-sand', needsScan: false};
 const OUTDATED = {result: 'pending', tone: 'warning', icon: 'line-scan', needsScan: true};
 const REFUSED = {result: 'failure', tone: 'danger', icon: 'shield-alert', needsScan: true};
-const STATE_STYLES = {
+const STATE_APPEARANCES = {
   missing: OUTDATED,
   verified: VERIFIED,
   reviewed: VERIFIED,
@@ -23,7 +23,7 @@ function getReviewState({decision}, hasScan) {
   return hasScan ? 'manual_review' : 'rescan_needed';
 }
 
-/** A key of STATE_STYLES. Of several organisations' reviews, one that needs action comes first. */
+/** A key of STATE_APPEARANCES. Of several organisations' reviews, one that needs action comes first. */
 function getGovIdState(govId) {
   if (!govId) return 'missing';
   if (govId.status === 'pending') return 'pending';
@@ -35,7 +35,7 @@ function getGovIdState(govId) {
 }
 
 function getStateChip(state) {
-  const {tone, icon} = STATE_STYLES[state];
+  const {tone, icon} = STATE_APPEARANCES[state];
   return {label: i18n.t(`govId.states.${state}.label`), tone, icon};
 }
 
@@ -59,8 +59,8 @@ export function describeGovId(govId) {
   const state = getGovIdState(govId);
   const reasonText = STATES_WITH_REASON.includes(state) && i18n.t(`govId.reasons.${govId.reason}`);
   return {
-    ...STATE_STYLES[state],
-    scanLabel: i18n.t(STATE_STYLES[state] === VERIFIED ? 'govId.replace' : 'govId.scanAgain'),
+    ...STATE_APPEARANCES[state],
+    scanLabel: i18n.t(STATE_APPEARANCES[state] === VERIFIED ? 'govId.replace' : 'govId.scanAgain'),
     chip: getStateChip(state),
     title: i18n.t(`govId.states.${state}.title`),
     message: [reasonText, i18n.t(`govId.states.${state}.advice`)].filter(Boolean).join(' '),

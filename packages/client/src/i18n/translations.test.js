@@ -4,7 +4,7 @@ import {ERROR_STATUSES} from '@portico/domain/errors';
 import {API_KEY_SCOPES, DATASET_NAMES, WEBHOOK_EVENT_TYPES} from '@portico/domain/integrations';
 import {NOTIFICATION_CATEGORIES} from '@portico/domain/notifications';
 import {IMPORT_LINE_ERROR_CODES} from '@portico/domain/organisations';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {CLIENT_ERROR_CODES} from '../api/errors.js';
 import {translations as en} from './en/index.js';
 import {translations as es} from './es/index.js';
@@ -45,15 +45,15 @@ function listVariables(key, text = '') {
   return [...names].sort().join();
 }
 
-it('has every English key in Spanish', () => {
+test('has every English key in Spanish', () => {
   expect(englishKeys.filter(key => !spanishTexts.has(key))).toEqual([]);
 });
 
-it('has every Spanish key in English', () => {
+test('has every Spanish key in English', () => {
   expect([...spanishTexts.keys()].filter(key => !englishTexts.has(key))).toEqual([]);
 });
 
-it('uses the same interpolation variables in both languages', () => {
+test('uses the same interpolation variables in both languages', () => {
   const differingKeys = englishKeys.filter(
     key => listVariables(key, englishTexts.get(key)) !== listVariables(key, spanishTexts.get(key)),
   );
@@ -61,7 +61,7 @@ it('uses the same interpolation variables in both languages', () => {
   expect(differingKeys).toEqual([]);
 });
 
-it('has both forms of every plural', () => {
+test('has both forms of every plural', () => {
   const expectedKeys = englishKeys
     .filter(key => PLURAL_SUFFIX_PATTERN.test(key))
     .flatMap(key => ['_one', '_other'].map(suffix => key.replace(PLURAL_SUFFIX_PATTERN, suffix)));
@@ -69,7 +69,7 @@ it('has both forms of every plural', () => {
   expect(expectedKeys.filter(isMissing)).toEqual([]);
 });
 
-it.each([
+test.each([
   ['server error code', Object.keys(ERROR_STATUSES), code => `errors.${code}`],
   ['client error code', CLIENT_ERROR_CODES, code => `errors.${code}`],
   ['import line error', IMPORT_LINE_ERROR_CODES, code => `employeeImport.lineErrors.${code}`],
@@ -81,7 +81,7 @@ it.each([
   expect(values.map(getKey).filter(isMissing)).toEqual([]);
 });
 
-it('translates every named validation rule', () => {
+test('translates every named validation rule', () => {
   const rules = findInSource(
     ['packages/domain/src', 'packages/client/src', 'server/src/features'],
     /(?:formattedField\(|\.test\(|createFieldError\([^,]+,)\s*'(\w+)'/g,
@@ -90,11 +90,11 @@ it('translates every named validation rule', () => {
   expect(rules.filter(rule => isMissing(`validation.${rule}`))).toEqual([]);
 });
 
-it('has every key that the source passes to t() as a literal', () => {
+test('has every key that the source passes to t() as a literal', () => {
   expect(findInSource(CLIENT_DIRECTORIES, /\bt\(\s*'([^']+)'/g).filter(isMissing)).toEqual([]);
 });
 
-it('has keys under every prefix that the source passes to t() in a template', () => {
+test('has keys under every prefix that the source passes to t() in a template', () => {
   const prefixes = findInSource(CLIENT_DIRECTORIES, /\bt\(\s*`([^`$]+)\$/g);
 
   expect(prefixes.filter(prefix => !englishKeys.some(key => key.startsWith(prefix)))).toEqual([]);

@@ -1,7 +1,7 @@
 import {formatDateTime, joinDetails} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   none: {tone: 'neutral'},
   pending: {tone: 'warning', icon: 'clock-outline'},
   delivered: {tone: 'success', icon: 'check'},
@@ -11,7 +11,10 @@ const STATUS_STYLES = {
 export const getEventLabel = eventType => i18n.t(`integrations.events.${eventType}`);
 
 function describeStatus(status) {
-  return {label: i18n.t(`integrations.deliveries.statuses.${status}`), ...STATUS_STYLES[status]};
+  return {
+    label: i18n.t(`integrations.deliveries.statuses.${status}`),
+    ...STATUS_APPEARANCES[status],
+  };
 }
 
 export function describeWebhook(webhook) {

@@ -7,18 +7,18 @@ const MIN_ABSENCE_MS = 1500;
  * step, does not count.
  */
 export function createScanDebouncer() {
-  let heldPayload = null;
+  let lastPayload = null;
   let absenceStartMs = null;
 
   return function classifyFrame(qrPayload, timeMs) {
     if (qrPayload) {
-      const isRepeated = qrPayload === heldPayload;
-      heldPayload = qrPayload;
+      const isRepeated = qrPayload === lastPayload;
+      lastPayload = qrPayload;
       absenceStartMs = null;
       return isRepeated ? 'repeated' : 'new';
     }
     absenceStartMs ??= timeMs;
-    if (timeMs - absenceStartMs >= MIN_ABSENCE_MS) heldPayload = null;
-    return heldPayload ? 'repeated' : 'empty';
+    if (timeMs - absenceStartMs >= MIN_ABSENCE_MS) lastPayload = null;
+    return lastPayload ? 'repeated' : 'empty';
   };
 }

@@ -4,7 +4,7 @@ export const MAX_PIN_ATTEMPTS = 5;
 const FIRST_LOCKOUT_MS = 60_000;
 const MAX_LOCKOUT_MS = 15 * 60_000;
 
-/** The hash only keeps the PIN from being read at a glance; the attempt limit protects it. */
+/** The hash only avoids storing the PIN as plaintext. The attempt limit is what protects it. */
 export function createGuardPin(pin) {
   const salt = createUuid();
   return {salt, hash: hashWithSalt(pin, salt), failureCount: 0, lockedUntilMs: 0};

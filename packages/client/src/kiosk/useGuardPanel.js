@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTimeout} from '../timers/index.js';
 
-// A guard who walks away must not leave the kiosk unlocked.
+// An unattended panel must not stay unlocked.
 const PANEL_TIMEOUT_MS = 120_000;
 
 /**

@@ -11,7 +11,7 @@ import {useKioskFlow} from './useKioskFlow.js';
 import {useThermometer} from './useThermometer.js';
 
 const OFFLINE_HEARTBEAT_SECONDS = 5;
-const ABANDONMENT_TIMEOUT_MS = 60_000;
+const INACTIVITY_TIMEOUT_MS = 60_000;
 const VIEWS_BY_STEP = {checkingCard: 'checking', checkingEntry: 'checking', error: 'problem'};
 
 /**
@@ -35,7 +35,7 @@ export function useKiosk({onRevoked}) {
   });
 
   const isIdle = flow.step === 'scan';
-  useTimeout(!isIdle && !guardPanel.view && flow.step, ABANDONMENT_TIMEOUT_MS, flow.reset);
+  useTimeout(!isIdle && !guardPanel.view && flow.step, INACTIVITY_TIMEOUT_MS, flow.reset);
 
   const handleSessionEnd = useEffectEvent(({payload}) => payload.isExpired && onRevoked());
   useEffect(

@@ -1,7 +1,7 @@
 import {formatTimeAgo} from '../format/index.js';
 import {getTargetScreen} from '../navigation/index.js';
 
-export const CATEGORY_STYLES = {
+export const CATEGORY_APPEARANCES = {
   approvals: {icon: 'check-decagram-outline', tone: 'warning'},
   decisions: {icon: 'clipboard-text-clock-outline', tone: 'accent'},
   visits: {icon: 'badge-account-outline', tone: 'primary'},
@@ -12,7 +12,7 @@ export const CATEGORY_STYLES = {
 export function describeNotification(notification) {
   return {
     ...notification,
-    ...CATEGORY_STYLES[notification.category],
+    ...CATEGORY_APPEARANCES[notification.category],
     timeText: formatTimeAgo(notification.createdAt),
     isUnread: notification.readAt === null,
     screen: getTargetScreen(notification.target),

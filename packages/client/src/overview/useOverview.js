@@ -7,7 +7,7 @@ import {describeOverview} from './describeOverview.js';
 import {overviewApi} from './overviewApi.js';
 
 const GATE_EVENT_COUNT = 5;
-// No socket event announces a new date or a kiosk that has gone silent.
+// No socket event announces a new date or a missed kiosk heartbeat.
 const POLLING_INTERVAL_MS = 120000;
 
 /** The admin's dashboard, for one site or all. `overview` is undefined until it has loaded. */

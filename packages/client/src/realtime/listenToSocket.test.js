@@ -1,5 +1,5 @@
 import {DATA_TOPICS, SOCKET_EVENTS} from '@portico/domain/realtime';
-import {afterEach, beforeEach, expect, it, vi} from 'vitest';
+import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {createTestClient} from '../../test/createTestClient.js';
 import {api} from '../api/index.js';
 import {TOPIC_THROTTLE_MS} from './createTopicThrottle.js';
@@ -24,13 +24,13 @@ beforeEach(async () => {
 
 afterEach(() => vi.useRealTimers());
 
-it('acknowledges a notification that was shown', async () => {
+test('acknowledges a notification that was shown', async () => {
   await handlers.notification(NOTIFICATION);
 
   expect(socket.emit).toHaveBeenCalledWith(SOCKET_EVENTS.notificationAck, NOTIFICATION.id);
 });
 
-it('shows a toast when the system notification is not permitted', async () => {
+test('shows a toast when the system notification is not permitted', async () => {
   client.services.notifier.show.mockResolvedValue(false);
 
   await handlers.notification(NOTIFICATION);
@@ -40,7 +40,7 @@ it('shows a toast when the system notification is not permitted', async () => {
   );
 });
 
-it('does not acknowledge a notification that nobody could see', async () => {
+test('does not acknowledge a notification that nobody could see', async () => {
   client.services.notifier.show.mockResolvedValue(false);
   client.store.dispatch(api.internalActions.onFocusLost());
 
@@ -49,7 +49,7 @@ it('does not acknowledge a notification that nobody could see', async () => {
   expect(socket.emit).not.toHaveBeenCalled();
 });
 
-it('invalidates the first change at once and merges the rest of a burst', () => {
+test('invalidates the first change at once and merges the rest of a burst', () => {
   handlers.dataChanged(['Attendance']);
   handlers.dataChanged(['Attendance']);
   handlers.dataChanged(['Attendance', 'Gate']);
@@ -59,7 +59,7 @@ it('invalidates the first change at once and merges the rest of a burst', () => 
   expect(invalidations).toEqual([['Attendance'], ['Attendance', 'Gate']]);
 });
 
-it('invalidates every topic after a reconnection', () => {
+test('invalidates every topic after a reconnection', () => {
   handlers.connect();
   handlers.disconnect('transport close');
 

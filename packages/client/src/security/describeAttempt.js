@@ -1,7 +1,7 @@
 import {EVIDENCE_RETENTION_DAYS, MIN_LIVENESS_SCORE, MIN_MATCH_SCORE} from '@portico/domain/face';
 import {formatRelativeDateTime, joinDetails} from '../format/index.js';
 
-const OUTCOME_STYLES = {
+const OUTCOME_APPEARANCES = {
   spoof: {tone: 'danger', icon: 'shield-alert-outline'},
   mismatch: {tone: 'warning', icon: 'account-question-outline'},
 };
@@ -11,7 +11,7 @@ export function summariseAttempt(t, {id, personName, purpose, outcome, at}) {
     id,
     name: personName,
     subtitle: joinDetails(t(`security.purposes.${purpose}`), formatRelativeDateTime(at)),
-    chip: {label: t(`security.outcomes.${outcome}`), ...OUTCOME_STYLES[outcome]},
+    chip: {label: t(`security.outcomes.${outcome}`), ...OUTCOME_APPEARANCES[outcome]},
   };
 }
 

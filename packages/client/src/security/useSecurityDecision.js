@@ -29,7 +29,7 @@ export function useSecurityDecision() {
     const label = t(`security.decisions.${decision}.label`);
     return {
       label,
-      accessibleLabel: t('security.actionFor', {label, name}),
+      accessibilityLabel: t('security.actionFor', {label, name}),
       isRefusal: REFUSALS.includes(decision),
       run: () => confirmation.open({decision, id, name, attemptId}),
     };

@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createAxiosError, createTestClient, EMPLOYEE} from '../../test/createTestClient.js';
 import {
   getAccountStage,
@@ -31,7 +31,7 @@ async function getStateAfterRestart({services}) {
 describe('getAccountStage', () => {
   const session = {isRestored: true, credentials: {kind: 'person'}};
 
-  it.each([
+  test.each([
     ['a new account', 'choosePath', NEW_PERSON],
     ['an invited account', 'invitation', INVITEE],
     ['a visitor', 'visitor', VISITOR],
@@ -44,7 +44,7 @@ describe('getAccountStage', () => {
 });
 
 describe('entry screen', () => {
-  it.each([
+  test.each([
     ['Setup', 'creating an organisation', NEW_PERSON, EMPLOYEE],
     ['FaceEnrolment', 'accepting an invitation', INVITEE, EMPLOYEE],
     ['FaceEnrolment', 'saving a first visitor profile', NEW_PERSON, VISITOR],
@@ -59,21 +59,21 @@ describe('entry screen', () => {
 });
 
 describe('after a restart', () => {
-  it('has the person without a request', async () => {
+  test('has the person without a request', async () => {
     const client = await createSignedInClient();
 
     expect(selectPerson(await getStateAfterRestart(client))).toEqual(EMPLOYEE);
     expect(client.services.httpAdapter).not.toHaveBeenCalled();
   });
 
-  it('has the kiosk session', async () => {
+  test('has the kiosk session', async () => {
     const client = await createTestClient();
     await client.store.dispatch(startKioskSession({token: 'kiosk-1', siteName: 'North Office'}));
 
     expect(selectKioskSession(await getStateAfterRestart(client)).siteName).toBe('North Office');
   });
 
-  it('has the same deviceId', async () => {
+  test('has the same deviceId', async () => {
     const client = await createTestClient();
 
     expect(selectDeviceId(await getStateAfterRestart(client))).toBe(
@@ -81,7 +81,7 @@ describe('after a restart', () => {
     );
   });
 
-  it('is signed out when the keystore is unreadable', async () => {
+  test('is signed out when the keystore is unreadable', async () => {
     const secureStorage = {getItem: () => Promise.reject(new Error('key was invalidated'))};
 
     const {store} = await createTestClient({secureStorage});
@@ -89,7 +89,7 @@ describe('after a restart', () => {
     expect(selectAccountStage(store.getState())).toBe('signedOut');
   });
 
-  it('is signed out when sign-out had no connection', async () => {
+  test('is signed out when sign-out had no connection', async () => {
     const client = await createSignedInClient();
     client.services.httpAdapter.mockRejectedValue(createAxiosError('ERR_NETWORK'));
 
@@ -99,7 +99,7 @@ describe('after a restart', () => {
   });
 });
 
-it('gives the crash reporter the person id only while signed in', async () => {
+test('gives the crash reporter the person id only while signed in', async () => {
   const {store, services} = await createSignedInClient();
 
   store.dispatch(signOut());

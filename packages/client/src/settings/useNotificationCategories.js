@@ -1,6 +1,6 @@
 import {NOTIFICATION_CATEGORIES} from '@portico/domain/notifications';
 import {useTranslation} from 'react-i18next';
-import {CATEGORY_STYLES} from '../notifications/describeNotification.js';
+import {CATEGORY_APPEARANCES} from '../notifications/describeNotification.js';
 import {useToast} from '../services/index.js';
 import {sessionApi, useIsAdmin, usePerson} from '../session/index.js';
 
@@ -26,7 +26,7 @@ export function useNotificationCategories() {
 
   return NOTIFICATION_CATEGORIES.filter(category => isRelevant[category] ?? true).map(category => ({
     key: category,
-    ...CATEGORY_STYLES[category],
+    ...CATEGORY_APPEARANCES[category],
     label: t(`settings.categories.${category}.label`),
     hint: t(`settings.categories.${category}.hint`),
     value: !mutedCategories.includes(category),

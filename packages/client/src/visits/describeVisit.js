@@ -9,7 +9,7 @@ import {
 } from '../format/index.js';
 import {i18n} from '../i18n/index.js';
 
-const STATE_STYLES = {
+const STATE_APPEARANCES = {
   pending: {tone: 'warning', icon: 'timer-sand'},
   approved: {tone: 'success', icon: 'check-decagram-outline'},
   rejected: {tone: 'danger', icon: 'close-circle-outline'},
@@ -34,7 +34,7 @@ export function formatVisitTime({start, end}, formatDay = formatWeekdayDate) {
 
 export function describeVisit(visit) {
   const state = getVisitState(visit);
-  const {tone, icon} = STATE_STYLES[state];
+  const {tone, icon} = STATE_APPEARANCES[state];
   const hostName = visit.hostName ?? i18n.t('common.deletedPerson');
   return {
     ...visit,

@@ -30,7 +30,7 @@ function listIdDetails({idType, numberMasked, verifiedBy}) {
   ].filter(Boolean);
 }
 
-function describeObstacle({status, idCheck, isBlocked, block}) {
+function describeApprovalNotice({status, idCheck, isBlocked, block}) {
   const {t} = i18n;
   if (isBlocked) {
     const message = block?.reason ?? t('visits.request.blockedMessage');
@@ -50,7 +50,7 @@ export function describeVisitRequest(visit) {
       imageUri: visit.portrait,
     },
     chips: visit.visitorId && visit.idCheck ? listIdentityChips(visit) : [],
-    notice: describeObstacle(visit),
+    notice: describeApprovalNotice(visit),
     hasOpenIdReview: visit.status === 'pending' && visit.idCheck.status === 'manual_review',
     details: [...listVisitDetails(visit), ...listIdDetails(visit.idCheck ?? {})],
   };

@@ -13,7 +13,7 @@ function getStateMessage(visit) {
   });
 }
 
-function describeHeadline(visit) {
+function describeStatusSummary(visit) {
   if (isVisitOpen(visit.status) && !visit.isEntryAvailable) {
     return {
       icon: 'information-outline',
@@ -37,7 +37,7 @@ function describeOwnVisit(visit) {
   const remainingCount = MAX_RESCHEDULE_COUNT - visit.rescheduleCount;
   return {
     ...describeVisit(visit),
-    ...describeHeadline(visit),
+    ...describeStatusSummary(visit),
     notice: describeIdNotice(visit),
     details: listVisitDetails(visit),
     isAwaitingArrival: ['pending', 'approved'].includes(visit.status),

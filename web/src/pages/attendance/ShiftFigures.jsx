@@ -1,7 +1,7 @@
 import {IconDisc} from '../../components/index.js';
 import classes from './ShiftFigures.module.css';
 
-const FIGURE_STYLES = {
+const FIGURE_APPEARANCES = {
   checkIn: {icon: 'login', tone: 'success'},
   checkOut: {icon: 'logout', tone: 'accent'},
   worked: {icon: 'timer-outline', tone: 'primary'},
@@ -14,7 +14,7 @@ export function ShiftFigures({figures, isStacked = false}) {
       {figures.map(({key, label, value}) => (
         <li key={key} className={classes.figure}>
           <span className={classes.icon}>
-            <IconDisc {...FIGURE_STYLES[key]} />
+            <IconDisc {...FIGURE_APPEARANCES[key]} />
           </span>
           <span className={classes.texts}>
             <span className={classes.label}>{label}</span>{' '}

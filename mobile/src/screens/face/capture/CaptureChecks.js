@@ -9,8 +9,8 @@ export function CaptureChecks({checks, style}) {
   return (
     <Column gap="lg" style={style}>
       <Row gap="sm" justify="center" isWrapping>
-        {checks.map(({key, accessibleLabel, ...chip}) => (
-          <View key={key} accessible accessibilityLabel={accessibleLabel}>
+        {checks.map(({key, accessibilityLabel, ...chip}) => (
+          <View key={key} accessible accessibilityLabel={accessibilityLabel}>
             <StatusChip {...chip} />
           </View>
         ))}

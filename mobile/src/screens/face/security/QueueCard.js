@@ -7,11 +7,11 @@ export function QueueCard({item: {name, subtitle, photos, actions}}) {
       <ListRow leading={<Avatar name={name} />} title={name} subtitle={subtitle} isPadded={false} />
       {photos && <PhotoComparison photos={photos} />}
       <ButtonRow>
-        {actions.map(({label, accessibleLabel, isRefusal, run}) => (
+        {actions.map(({label, accessibilityLabel, isRefusal, run}) => (
           <Button
             key={label}
             label={label}
-            accessibilityLabel={accessibleLabel}
+            accessibilityLabel={accessibilityLabel}
             variant={isRefusal ? 'outlined' : 'tonal'}
             tone={isRefusal ? 'danger' : 'primary'}
             isCompact

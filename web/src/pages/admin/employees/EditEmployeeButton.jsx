@@ -2,7 +2,7 @@ import {useDisclosure} from '@mantine/hooks';
 import {useEmployeeForm} from '@portico/client/employees';
 import {useTranslation} from 'react-i18next';
 import {ActionButton, FormDialog, TextField} from '../../../components/index.js';
-import {EmploymentFields} from './EmploymentFields.jsx';
+import {MembershipFields} from './MembershipFields.jsx';
 
 export function EditEmployeeButton({employee}) {
   const {t} = useTranslation();
@@ -25,7 +25,7 @@ export function EditEmployeeButton({employee}) {
           autoComplete="off"
           label={t('employees.fields.name')}
         />
-        <EmploymentFields form={form} employee={employee} />
+        <MembershipFields form={form} employee={employee} />
       </FormDialog>
     </>
   );

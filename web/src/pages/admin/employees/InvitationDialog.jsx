@@ -1,7 +1,7 @@
 import {useInvitationForm} from '@portico/client/employees';
 import {useTranslation} from 'react-i18next';
 import {FormDialog, TextField} from '../../../components/index.js';
-import {EmploymentFields} from './EmploymentFields.jsx';
+import {MembershipFields} from './MembershipFields.jsx';
 
 export function InvitationDialog({isOpen, onClose, onInvited}) {
   const {t} = useTranslation();
@@ -28,7 +28,7 @@ export function InvitationDialog({isOpen, onClose, onInvited}) {
         autoComplete="off"
         label={t('employees.fields.email')}
       />
-      <EmploymentFields form={form} />
+      <MembershipFields form={form} />
     </FormDialog>
   );
 }

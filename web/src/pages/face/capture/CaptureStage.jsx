@@ -46,8 +46,8 @@ export function CaptureStage({guidance, notice, children}) {
       </div>
       <Stack justify="space-between" gap="md">
         <Group gap="sm" justify="center">
-          {checks.map(({key, accessibleLabel, ...chip}) => (
-            <span key={key} role="img" aria-label={accessibleLabel}>
+          {checks.map(({key, accessibilityLabel, ...chip}) => (
+            <span key={key} role="img" aria-label={accessibilityLabel}>
               <StatusChip {...chip} />
             </span>
           ))}

@@ -3,10 +3,10 @@ import {Button, Group} from '@mantine/core';
 export function DecisionButtons({actions, ...groupProps}) {
   return (
     <Group gap="sm" {...groupProps}>
-      {actions.map(({label, accessibleLabel, isRefusal, run}) => (
+      {actions.map(({label, accessibilityLabel, isRefusal, run}) => (
         <Button
           key={label}
-          aria-label={accessibleLabel}
+          aria-label={accessibilityLabel}
           variant={isRefusal ? 'default' : 'light'}
           c={isRefusal ? 'danger' : undefined}
           onClick={run}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ChoiceField, EmployeeField, TextField} from '../../../components/index.js';
 
 /** `employee` is the person being edited; an invitation has none. */
-export function EmploymentFields({form, employee}) {
+export function MembershipFields({form, employee}) {
   const {t} = useTranslation();
   return (
     <>

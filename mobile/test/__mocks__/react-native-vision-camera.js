@@ -28,12 +28,6 @@ function findCameraDevice(position) {
   return cameraState.devices.find(device => device.position === position);
 }
 
-export const useCameraDevice = findCameraDevice;
-
-export function useCameraDevices() {
-  return cameraState.devices;
-}
-
 export async function getDefaultCameraDevice(position) {
   return findCameraDevice(position);
 }

@@ -15,7 +15,7 @@ export const EMPLOYEE = {
 
 export const createAxiosError = code => Object.assign(new Error(code), {code});
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const values = new Map();
   return {
     getItem: async key => values.get(key) ?? null,

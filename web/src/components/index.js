@@ -21,8 +21,6 @@ export {ProfileCard} from './display/ProfileCard.jsx';
 export {StatCard} from './display/StatCard.jsx';
 export {StatusChip} from './display/StatusChip.jsx';
 export {StepProgress} from './display/StepProgress.jsx';
-export {SvgImage} from './display/SvgImage.jsx';
-export {useColors} from './display/useColors.js';
 export {ChoiceField} from './forms/ChoiceField.jsx';
 export {CodeInput} from './forms/CodeInput.jsx';
 export {DateField} from './forms/DateField.jsx';

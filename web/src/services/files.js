@@ -7,7 +7,7 @@ function throwConnectionError() {
   throw new ClientError('NO_CONNECTION');
 }
 
-export function saveBlob(blob, fileName) {
+function saveBlob(blob, fileName) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = fileName;

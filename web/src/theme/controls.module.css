@@ -129,20 +129,6 @@
   font: var(--portico-type-title);
 }
 
-.segments {
-  background: var(--portico-background);
-}
-
-.segmentLabel {
-  padding: 0.5rem 0.875rem;
-  color: var(--portico-text-secondary);
-  font: 500 0.875rem/1.25rem var(--portico-font-heading);
-}
-
-.segmentLabel[data-active] {
-  color: var(--portico-text);
-}
-
 input:not(:checked) + .switchTrack {
   background: var(--portico-control-border);
 }

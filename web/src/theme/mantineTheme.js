@@ -29,10 +29,6 @@ function resolveVariantColors(input) {
 }
 
 const MEDIUM_SIZE = {defaultProps: {size: 'md'}};
-const COMBOBOX = {
-  defaultProps: {size: 'md', checkIconPosition: 'right', withScrollArea: false},
-  classNames: {dropdown: classes.dropdown, options: classes.options, option: classes.option},
-};
 
 // Components are configured by name: `Select.extend` would pull each one into the first bundle.
 export const mantineTheme = createTheme({
@@ -77,7 +73,6 @@ export const mantineTheme = createTheme({
         section: classes.buttonSection,
       },
     },
-    Checkbox: {defaultProps: {size: 'md', radius: 6, iconColor: getColor('onPrimary')}},
     Group: {defaultProps: {gap: 'md'}},
     Input: {classNames: {wrapper: classes.inputWrapper, input: classes.input}},
     InputWrapper: {
@@ -88,13 +83,10 @@ export const mantineTheme = createTheme({
     Modal: {
       classNames: {content: classes.modal, header: classes.modalHeader, title: classes.modalTitle},
     },
-    MultiSelect: COMBOBOX,
-    Radio: {defaultProps: {size: 'md', iconColor: getColor('onPrimary')}},
-    SegmentedControl: {
-      defaultProps: {size: 'md', withItemsBorders: false},
-      classNames: {root: classes.segments, label: classes.segmentLabel},
+    Select: {
+      defaultProps: {size: 'md', checkIconPosition: 'right', withScrollArea: false},
+      classNames: {dropdown: classes.dropdown, options: classes.options, option: classes.option},
     },
-    Select: COMBOBOX,
     SimpleGrid: {defaultProps: {spacing: 'lg'}},
     Stack: {defaultProps: {gap: 'lg'}},
     Switch: {

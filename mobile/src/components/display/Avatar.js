@@ -3,7 +3,8 @@ import {Image} from 'react-native';
 import {Disc} from './Disc.js';
 import {Text} from './Text.js';
 
-export function Avatar({name, imageUri, size = 40, tone = getAvatarTone(name)}) {
+export function Avatar({name, imageUri, size = 40}) {
+  const tone = getAvatarTone(name);
   return (
     <Disc tone={tone} size={size}>
       {imageUri ? (

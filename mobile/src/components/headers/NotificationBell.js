@@ -12,7 +12,9 @@ export function NotificationBell() {
       icon="bell-outline"
       badgeCount={count}
       accessibilityLabel={
-        count > 0 ? t('mobile.unreadNotifications', {count}) : t('navigation.screens.Notifications')
+        count > 0
+          ? t('navigation.unreadNotifications', {count})
+          : t('navigation.screens.Notifications')
       }
       onPress={() => navigation.navigate('Notifications')}
     />

@@ -17,7 +17,7 @@ export function ChoiceChips({label, options, value, onChange, isMultiple = false
             label={option.label}
             role={isMultiple ? 'checkbox' : 'radio'}
             isSelected={isMultiple ? value.includes(option.value) : value === option.value}
-            isDisabled={option.isDisabled}
+
             onPress={() => onChange(isMultiple ? toggleValue(value, option.value) : option.value)}
           />
         ))}

@@ -5,7 +5,7 @@ import {ListRow} from '../lists/ListRow.js';
 import {FieldFrame} from './FieldFrame.js';
 
 /** The whole row is the control; the switch only shows its state. */
-export function SwitchRow({label, hint, error, icon, tone, value, onChange, isDisabled = false}) {
+export function SwitchRow({label, hint, error, icon, tone, value, onChange}) {
   const {colors} = useTheme();
   const indicator = (
     <View aria-hidden pointerEvents="none">
@@ -37,7 +37,7 @@ export function SwitchRow({label, hint, error, icon, tone, value, onChange, isDi
         aria-checked={value}
         accessibilityLabel={label}
         accessibilityHint={hint}
-        disabled={isDisabled}
+
         icon={icon}
         tone={tone}
         title={label}

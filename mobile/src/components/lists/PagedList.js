@@ -45,7 +45,7 @@ export function PagedList({
       ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}
       ListFooterComponent={<PagedListFooter list={list} />}
       onEndReached={list.hasMore && !list.error ? () => list.loadMore() : undefined}
-      refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+      refreshControl={<PullToRefresh onRefresh={list.refetch} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

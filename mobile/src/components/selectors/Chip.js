@@ -9,7 +9,7 @@ export function Chip({
   count,
   role = 'radio',
   isSelected,
-  isDisabled = false,
+
   onPress,
   onLayout,
 }) {
@@ -19,10 +19,10 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={isSelected}
-      disabled={isDisabled}
+
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       {isSelected && <Icon name="check" size={16} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
@@ -53,6 +53,5 @@ const createStyles = ({colors, radius}) => ({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
-  disabled: {opacity: 0.45},
   label: {flexShrink: 1, fontSize: 14},
 });

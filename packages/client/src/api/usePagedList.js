@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 
 /**
  * The loaded pages of a `definePagedQuery` endpoint as one list. `mapItem` turns each item into
@@ -8,18 +8,11 @@ import {useMemo, useState} from 'react';
 export function usePagedList(endpoint, params, options = {}) {
   const {skip = false, mapItem, keepPreviousItems = false} = options;
   const query = endpoint.useInfiniteQuery(params, {skip});
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const data = keepPreviousItems && !query.error ? query.data : query.currentData;
   const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
 
   async function refetch() {
     if (!query.isUninitialized) await query.refetch();
-  }
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
   }
 
   function loadMore() {
@@ -35,9 +28,7 @@ export function usePagedList(endpoint, params, options = {}) {
     error: query.isFetching ? undefined : query.error,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
-    isRefreshing,
     loadMore,
     refetch,
-    refresh,
   };
 }

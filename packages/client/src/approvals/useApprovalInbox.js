@@ -47,7 +47,7 @@ export function useApprovalInbox(chosenSubject) {
     })),
     setView,
     summaryText: countsQuery.data && describeTotal(counts.total),
-    list: {...list, refresh: () => Promise.all([list.refresh(), countsQuery.refetch()])},
+    list: {...list, refetch: () => Promise.all([list.refetch(), countsQuery.refetch()])},
     emptyState: emptyStates[view],
   };
 }

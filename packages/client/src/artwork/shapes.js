@@ -25,7 +25,7 @@ export function drawLine(path, stroke, width) {
   return `<path d="${path}" fill="none" stroke="${stroke}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-export function drawGroup(transform, fragments) {
+function drawGroup(transform, fragments) {
   return `<g transform="${transform}">${fragments.join('')}</g>`;
 }
 

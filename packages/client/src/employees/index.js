@@ -1,5 +1,4 @@
 export {getRoleOptions} from './describeEmployee.js';
-export {employeesApi} from './employeesApi.js';
 export {useEmployeeDetail} from './useEmployeeDetail.js';
 export {useEmployeeDirectory} from './useEmployeeDirectory.js';
 export {useEmployeeForm} from './useEmployeeForm.js';

@@ -11,8 +11,5 @@ export function useEmployeeOptions(searchTerm, {role, skip} = {}) {
   return {
     list,
     options: list.items.map(({id, name, email}) => ({value: id, label: name, description: email})),
-    isLoading: list.isLoading,
-    error: list.error,
-    refetch: list.refetch,
   };
 }

@@ -1,6 +1,5 @@
 export {useAction} from './useAction.js';
 export {useConfirmation} from './useConfirmation.js';
-export {useDebouncedValue} from './useDebouncedValue.js';
 export {useDiscardConfirmation} from './useDiscardConfirmation.js';
 export {useForm} from './useForm.js';
 export {useSearch} from './useSearch.js';

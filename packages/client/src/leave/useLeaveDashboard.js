@@ -12,15 +12,15 @@ export function useLeaveDashboard() {
   const year = getYear(calendar.month);
   const balancesQuery = leaveApi.useGetLeaveBalancesQuery(year);
   const requests = usePagedList(leaveApi.endpoints.listLeaveRequests);
-  const refresh = () =>
-    Promise.all([requests.refresh(), balancesQuery.refetch(), calendar.refetch()]);
+  const refetch = () =>
+    Promise.all([requests.refetch(), balancesQuery.refetch(), calendar.refetch()]);
 
   return {
     year,
     isCurrentYear: year === getYear(getToday()),
     balancesQuery,
-    calendar: {...calendar, refetch: refresh},
-    requests: {...requests, refresh, refetch: refresh},
+    calendar: {...calendar, refetch},
+    requests: {...requests, refetch},
     hasDrafts: useSelector(selectQueueItems).some(item => item.kind === 'leave'),
   };
 }

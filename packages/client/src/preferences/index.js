@@ -1,3 +1,3 @@
-export {selectPreferences, THEMES} from './preferencesSlice.js';
+export {THEMES} from './preferencesSlice.js';
 export {restorePreferences} from './preferencesThunks.js';
 export {usePreferences} from './usePreferences.js';

@@ -21,7 +21,7 @@ export function useRegularisations() {
   const isCollapsed = !isExpanded && days?.length > COLLAPSED_SUGGESTION_COUNT;
 
   return {
-    list: {...list, refresh: () => Promise.all([list.refresh(), query.refetch()])},
+    list: {...list, refetch: () => Promise.all([list.refetch(), query.refetch()])},
     suggestions: days && {
       days: isCollapsed ? days.slice(0, COLLAPSED_SUGGESTION_COUNT) : days,
       expandLabel: isCollapsed ? t('regularisation.showAllDays', {count: days.length}) : null,

@@ -1,4 +1,4 @@
-export {getAccountStage, selectAccountStage} from './accountStage.js';
+export {selectAccountStage} from './accountStage.js';
 export {
   reloadPerson,
   selectPerson,

@@ -1,4 +1,3 @@
-export {sitesApi} from './sitesApi.js';
 export {useSiteActions} from './useSiteActions.js';
 export {useSiteForm} from './useSiteForm.js';
 export {useSiteList} from './useSiteList.js';

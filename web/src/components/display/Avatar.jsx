@@ -3,8 +3,8 @@ import {getToneStyle} from '../../theme/cssVariables.js';
 import classes from './disc.module.css';
 import {IconDisc} from './IconDisc.jsx';
 
-export function Avatar({name, imageUri, size = 40, tone = getAvatarTone(name)}) {
-  const style = {...getToneStyle(tone), '--size': `${size}px`};
+export function Avatar({name, imageUri, size = 40}) {
+  const style = {...getToneStyle(getAvatarTone(name)), '--size': `${size}px`};
   if (imageUri)
     return <img className={classes.disc} style={style} src={imageUri} alt={name ?? ''} />;
   if (!name) return <IconDisc icon="account-outline" tone="neutral" size={size} />;

@@ -3,10 +3,10 @@ import {Avatar} from './Avatar.jsx';
 import classes from './PersonLabel.module.css';
 
 /** A name beside its avatar, or beside `leading` for a record that is not a person. */
-export function PersonLabel({name, subtitle, imageUri, leading}) {
+export function PersonLabel({name, subtitle, leading}) {
   return (
     <span className={classes.label}>
-      {leading ?? <Avatar name={name} imageUri={imageUri} />}
+      {leading ?? <Avatar name={name} />}
       <span className={classes.texts}>
         <Text span variant="label">
           {name}

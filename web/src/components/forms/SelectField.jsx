@@ -16,7 +16,6 @@ export function SelectField({options, ...props}) {
         value: String(option.value),
         label: option.label,
         description: option.description,
-        disabled: option.isDisabled,
       }))}
       value={selectedKey}
       onChange={key => onChange(findOption(key)?.value ?? null, findOption(key))}

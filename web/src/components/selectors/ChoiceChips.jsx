@@ -21,7 +21,7 @@ export function ChoiceChips({options, value, onChange, isMultiple = false, ...gr
             type={isMultiple ? 'checkbox' : 'radio'}
             name={name}
             checked={isChecked(option)}
-            disabled={option.isDisabled}
+
             onChange={() => selectOption(option)}
           />
           {isMultiple && <Icon name={isChecked(option) ? 'check' : 'plus'} size={16} />}

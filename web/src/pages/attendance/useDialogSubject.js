@@ -1,19 +1,7 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 
-/** The subject of a dialog that is mounted only while it is open. Closing returns the focus. */
+/** The subject of a dialog that is mounted only while it is open. */
 export function useDialogSubject() {
   const [subject, setSubject] = useState(null);
-  const openerRef = useRef(null);
-
-  function open(nextSubject) {
-    openerRef.current = document.activeElement;
-    setSubject(nextSubject);
-  }
-
-  function close() {
-    setSubject(null);
-    openerRef.current?.focus();
-  }
-
-  return {subject, open, close};
+  return {subject, open: setSubject, close: () => setSubject(null)};
 }

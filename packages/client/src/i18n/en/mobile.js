@@ -2,8 +2,6 @@ export const mobile = {
   clearSearch: 'Clear search',
   clearSelection: 'Clear selection',
   goBack: 'Go back',
-  unreadNotifications_one: 'Notifications, {{count}} unread',
-  unreadNotifications_other: 'Notifications, {{count}} unread',
   version: 'Portico {{version}}',
   server: {
     title: 'Connect to your server',

@@ -2,8 +2,6 @@ export const mobile = {
   clearSearch: 'Borrar búsqueda',
   clearSelection: 'Quitar selección',
   goBack: 'Volver',
-  unreadNotifications_one: 'Notificaciones, {{count}} sin leer',
-  unreadNotifications_other: 'Notificaciones, {{count}} sin leer',
   version: 'Portico {{version}}',
   server: {
     title: 'Conecta con tu servidor',

@@ -4,6 +4,7 @@ export {FloatingButton} from './buttons/FloatingButton.js';
 export {IconButton} from './buttons/IconButton.js';
 export {Touchable} from './buttons/Touchable.js';
 export {Card} from './cards/Card.js';
+export {DetailsCard} from './cards/DetailsCard.js';
 export {ListCard} from './cards/ListCard.js';
 export {ProfileCard} from './cards/ProfileCard.js';
 export {StatCard} from './cards/StatCard.js';

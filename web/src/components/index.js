@@ -12,6 +12,7 @@ export {Avatar} from './display/Avatar.jsx';
 export {ChipList} from './display/ChipList.jsx';
 export {CopyField} from './display/CopyField.jsx';
 export {DetailRow} from './display/DetailRow.jsx';
+export {DetailsCard} from './display/DetailsCard.jsx';
 export {Icon} from './display/Icon.jsx';
 export {IconDisc} from './display/IconDisc.jsx';
 export {Illustration} from './display/Illustration.jsx';

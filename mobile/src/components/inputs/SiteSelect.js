@@ -3,7 +3,6 @@ import {Select} from './Select.js';
 
 /** `emptyLabel` adds a first option whose value is null. */
 export function SiteSelect({emptyLabel, value, ...selectProps}) {
-  const {options} = useSiteOptions();
-  const emptyOptions = emptyLabel ? [{value: null, label: emptyLabel}] : [];
-  return <Select options={[...emptyOptions, ...options]} value={value || null} {...selectProps} />;
+  const {options} = useSiteOptions(emptyLabel);
+  return <Select options={options} value={value || null} {...selectProps} />;
 }

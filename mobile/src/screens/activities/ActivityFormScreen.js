@@ -1,14 +1,14 @@
 import {useActivityForm} from '@portico/client/activities';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {FormScreen, Notice, TextField} from '../../components/index.js';
+import {openSystemSettings} from '../../services/permissions.js';
 import {OfflineFormNotice} from '../offline/OfflineFormNotice.js';
 import {PhotoField} from './PhotoField.js';
 
 export function ActivityFormScreen({route}) {
   const {t} = useTranslation();
   const {form, isLocationDenied} = useActivityForm(route.params?.queueItemId);
-  const settingsAction = {label: t('common.openSettings'), onPress: () => Linking.openSettings()};
+  const settingsAction = {label: t('common.openSettings'), onPress: openSystemSettings};
 
   return (
     <FormScreen

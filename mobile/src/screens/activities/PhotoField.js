@@ -3,9 +3,9 @@ import {useErrorText} from '@portico/client/i18n';
 import {ACTIVITY_PHOTO_SIDE_PIXELS} from '@portico/domain/activities';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {Button, ButtonRow} from '../../components/index.js';
 import {FieldFrame} from '../../components/inputs/FieldFrame.js';
+import {openSystemSettings} from '../../services/permissions.js';
 import {pickPhoto} from '../../services/pickPhoto.js';
 import {ActivityPhoto} from './ActivityPhoto.js';
 
@@ -63,7 +63,7 @@ export function PhotoField({value: photo, onChange}) {
           label={t('common.openSettings')}
           variant="tonal"
           isCompact
-          onPress={() => Linking.openSettings()}
+          onPress={openSystemSettings}
         />
       )}
     </>

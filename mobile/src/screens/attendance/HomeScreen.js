@@ -12,7 +12,7 @@ import {UpcomingVisitors} from './UpcomingVisitors.js';
 export function HomeScreen() {
   const openScreen = useOpenScreen();
   const isAdmin = useIsAdmin();
-  const {query, today} = useToday();
+  const {query, today, errorText} = useToday();
   const stats = useHomeStats();
   const visitors = useUpcomingVisitors();
   const refresh = () => Promise.all([query.refetch(), visitors.refetch()]);
@@ -21,7 +21,7 @@ export function HomeScreen() {
     <Screen header={<GreetingHeader />} onRefresh={refresh}>
       {isAdmin && <SetupPrompt />}
       <FaceNotice />
-      <TodayCard query={query} today={today} />
+      <TodayCard today={today} errorText={errorText} onRetry={query.refetch} />
       <Row>
         {stats.map(({screen, ...stat}) => (
           <StatCard key={screen} {...stat} onPress={() => openScreen(screen)} />

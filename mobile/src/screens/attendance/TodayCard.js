@@ -1,4 +1,3 @@
-import {useErrorText} from '@portico/client/i18n';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Notice} from '../../components/index.js';
@@ -8,11 +7,9 @@ import {ShiftFigures} from './ShiftFigures.js';
 import {ShiftFiguresSkeleton} from './ShiftFiguresSkeleton.js';
 
 /** The button works before today's status has loaded, and when it fails to. */
-export function TodayCard({query, today}) {
+export function TodayCard({today, errorText, onRetry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getErrorText = useErrorText();
-  const hasFailed = !today && query.isError && !query.isFetching;
 
   return (
     <Card>
@@ -23,13 +20,13 @@ export function TodayCard({query, today}) {
       />
       <Divider />
       {today && <ShiftFigures figures={today.figures} />}
-      {!today && !hasFailed && <ShiftFiguresSkeleton />}
-      {hasFailed && (
+      {!today && !errorText && <ShiftFiguresSkeleton />}
+      {errorText && (
         <Notice
           tone="warning"
           title={t('attendance.home.loadFailed')}
-          message={getErrorText(query.error)}
-          action={{label: t('common.retry'), onPress: query.refetch}}
+          message={errorText}
+          action={{label: t('common.retry'), onPress: onRetry}}
         />
       )}
     </Card>

@@ -11,8 +11,7 @@ export function WelcomeScreen({navigation}) {
   const highlights = useWelcomeHighlights();
   const isSessionExpired = useIsSessionExpired();
   const serverUrl = useSelector(selectServerUrl);
-  const {language} = useAppearanceSettings();
-  const otherLanguage = language.options.find(option => option.value !== language.value);
+  const {language, otherLanguage} = useAppearanceSettings();
 
   function openNextScreen(nextScreen) {
     if (serverUrl) navigation.navigate(nextScreen);

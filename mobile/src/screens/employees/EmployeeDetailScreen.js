@@ -5,7 +5,7 @@ import {
   Card,
   ChipList,
   ConfirmationSheet,
-  DetailRow,
+  DetailsCard,
   DetailSkeleton,
   ListCard,
   ListRow,
@@ -35,11 +35,7 @@ export function EmployeeDetailScreen({navigation, route}) {
               <ChipList chips={[...employee.roleChips, employee.statusChip]} justify="center" />
             </ProfileCard>
             <SectionHeader title={t('employees.details')} action={editAction} />
-            <Card>
-              {details.map(detail => (
-                <DetailRow key={detail.label} {...detail} />
-              ))}
-            </Card>
+            <DetailsCard details={details} />
             <ListCard>
               <ListRow
                 {...attendanceRow}

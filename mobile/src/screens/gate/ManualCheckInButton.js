@@ -11,7 +11,7 @@ import {
 } from '../../components/index.js';
 import {useDisclosure} from '../../hooks/useDisclosure.js';
 
-/** Renders nothing unless an admin is looking at an approved visit. */
+/** Renders nothing unless an admin views an approved visit whose visitor is not blocked. */
 export function ManualCheckInButton({visit}) {
   const {t} = useTranslation();
   const {isAvailable, form} = useManualCheckIn(visit);

@@ -1,8 +1,7 @@
-import {describeTeamLeave, listRequestBalances} from '@portico/client/leave';
+import {describeTeamLeave, listLeaveDetailRows, listRequestBalances} from '@portico/client/leave';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Column, ProgressBar, Row, Text} from '../../components/index.js';
-import {LeaveDetailsCard} from './LeaveDetailsCard.js';
+import {Card, Column, DetailsCard, ProgressBar, Row, Text} from '../../components/index.js';
 import {TeamLeaveRow} from './TeamLeaveRow.js';
 
 function renderBalance({name, remainingText, yearlyText, summaryText, fraction, tone, effect}) {
@@ -29,7 +28,7 @@ export function LeaveApprovalDetails({request}) {
 
   return (
     <>
-      <LeaveDetailsCard request={request} />
+      <DetailsCard details={listLeaveDetailRows(request)} />
       {balances.length > 0 && (
         <Card>
           <Text role="heading" variant="heading">

@@ -1,10 +1,16 @@
-import {describeLeaveRequest, leaveApi, useLeaveCancellation} from '@portico/client/leave';
+import {
+  describeLeaveRequest,
+  leaveApi,
+  listLeaveDetailRows,
+  useLeaveCancellation,
+} from '@portico/client/leave';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
   Column,
   ConfirmationSheet,
+  DetailsCard,
   DetailSkeleton,
   IconDisc,
   QueryView,
@@ -15,7 +21,6 @@ import {
   Text,
 } from '../../components/index.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
-import {LeaveDetailsCard} from './LeaveDetailsCard.js';
 
 function renderRequest(request) {
   const {icon, tone, title, chip} = describeLeaveRequest(request);
@@ -32,7 +37,7 @@ function renderRequest(request) {
           </Row>
         </Column>
       </Card>
-      <LeaveDetailsCard request={request} />
+      <DetailsCard details={listLeaveDetailRows(request)} />
       <ApprovalProgress progress={request.progress} />
     </>
   );

@@ -18,7 +18,7 @@ import {
 
 export function DeletionRequestsScreen({navigation}) {
   const {t} = useTranslation();
-  const {explanation, list, confirmation} = useDeletionRequests();
+  const {explanation, list, hasOpenRequests, confirmation} = useDeletionRequests();
   const exportAction = {
     label: t('navigation.screens.Exports'),
     onPress: () => navigation.navigate('Exports'),
@@ -65,11 +65,7 @@ export function DeletionRequestsScreen({navigation}) {
       <PagedList
         list={list}
         isGrouped={false}
-        header={
-          list.items.some(request => request.isOpen) && (
-            <Notice message={explanation} action={exportAction} />
-          )
-        }
+        header={hasOpenRequests && <Notice message={explanation} action={exportAction} />}
         renderItem={renderRequest}
         emptyState={
           <EmptyState

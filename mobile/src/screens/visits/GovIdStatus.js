@@ -4,13 +4,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  DetailsCard,
   ListCard,
   ListRow,
   ResultView,
   Screen,
   StackHeader,
 } from '../../components/index.js';
-import {DetailsCard} from './DetailsCard.js';
 import {OnboardingProgress} from './OnboardingProgress.js';
 
 export function GovIdStatus({govId, onScan}) {

@@ -11,7 +11,7 @@ export function HostedVisitActions({visit, actions, phoneUrl, canBlock}) {
 
   return (
     <>
-      {!visit.isBlocked && <ManualCheckInButton visit={visit} />}
+      <ManualCheckInButton visit={visit} />
       <ButtonRow>
         {phoneUrl && (
           <Button

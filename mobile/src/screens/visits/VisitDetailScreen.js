@@ -5,6 +5,7 @@ import {
   Card,
   Column,
   ConfirmationSheet,
+  DetailsCard,
   DetailSkeleton,
   IconDisc,
   Notice,
@@ -14,7 +15,6 @@ import {
   Text,
 } from '../../components/index.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.js';
-import {DetailsCard} from './DetailsCard.js';
 import {OwnVisitActions} from './OwnVisitActions.js';
 
 export function VisitDetailScreen({navigation, route}) {

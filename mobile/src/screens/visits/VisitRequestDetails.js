@@ -2,8 +2,7 @@ import {useIsAdmin} from '@portico/client/session';
 import {describeVisitRequest} from '@portico/client/visits';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ChipList, Notice, ProfileCard} from '../../components/index.js';
-import {DetailsCard} from './DetailsCard.js';
+import {ChipList, DetailsCard, Notice, ProfileCard} from '../../components/index.js';
 
 export function VisitRequestDetails({visit}) {
   const {t} = useTranslation();

@@ -2,6 +2,7 @@ import {useVisitorProfile} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  DetailsCard,
   ListCard,
   ListRow,
   ProfileCard,
@@ -9,7 +10,6 @@ import {
   SectionHeader,
   TabHeader,
 } from '../../components/index.js';
-import {DetailsCard} from './DetailsCard.js';
 
 export function VisitorProfileScreen({navigation}) {
   const {t} = useTranslation();

@@ -6,8 +6,8 @@ import {usePerson} from '../session/index.js';
 export function useSetupPrompt() {
   const {t} = useTranslation();
   const {organisation} = usePerson();
-  const {query, progressText, doneFraction} = useSetupSteps();
-  if (!query.data || (query.data.hasSite && query.data.hasEmployee)) return null;
+  const {needsSetup, progressText, doneFraction} = useSetupSteps();
+  if (!needsSetup) return null;
   return {
     title: t('attendance.home.setup.title', {name: organisation.name}),
     progressText,

@@ -9,7 +9,7 @@ import {
   joinDetails,
   parseInstant,
 } from '../format/index.js';
-import {i18n} from '../i18n/index.js';
+import {i18n, useErrorText} from '../i18n/index.js';
 import {attendanceApi} from './attendanceApi.js';
 import {buildHoursChart} from './buildHoursChart.js';
 import {formatShift, listShiftFigures} from './formatShift.js';
@@ -62,6 +62,7 @@ function describeToday(today, serverTime) {
 /** Today's status for Home. `today` is undefined until `query` has data. */
 export function useToday() {
   const query = attendanceApi.useGetTodayQuery();
+  const getErrorText = useErrorText();
   const {data, refetch} = query;
   const serverTime = useServerTime(query);
   const hasDateChanged = Boolean(data) && serverTime.format(DATE_FORMAT) !== data.date;
@@ -70,5 +71,10 @@ export function useToday() {
     if (hasDateChanged) refetch();
   }, [hasDateChanged, refetch]);
 
-  return {query, today: data && describeToday(data, serverTime)};
+  const hasFailed = !data && query.isError && !query.isFetching;
+  return {
+    query,
+    today: data && describeToday(data, serverTime),
+    errorText: hasFailed ? getErrorText(query.error) : null,
+  };
 }

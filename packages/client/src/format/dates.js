@@ -75,6 +75,10 @@ export function formatDuration(durationMinutes) {
   });
 }
 
+export function formatCountdown(remainingMs) {
+  return moment.utc(remainingMs).format('m:ss');
+}
+
 /** Monday first. `width` is 'min', 'short' or 'long'. */
 export function getWeekdayNames(width = 'short') {
   const pattern = {min: 'dd', short: 'ddd', long: 'dddd'}[width];

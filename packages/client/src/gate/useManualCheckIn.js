@@ -4,11 +4,11 @@ import {useForm} from '../forms/index.js';
 import {useIsAdmin} from '../session/index.js';
 import {gateApi} from './gateApi.js';
 
-export function useManualCheckIn({id, status}) {
+export function useManualCheckIn({id, status, isBlocked}) {
   const {t} = useTranslation();
   const [checkInManually] = gateApi.useCheckInManuallyMutation();
   return {
-    isAvailable: useIsAdmin() && status === 'approved',
+    isAvailable: useIsAdmin() && status === 'approved' && !isBlocked,
     form: useForm({
       schema: manualCheckInSchema,
       initialValues: {comment: ''},

@@ -1,6 +1,6 @@
 import {PAIRING_CODE_LENGTH, PAIRING_CODE_TTL_MINUTES} from '@portico/domain/gate';
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
+import {formatCountdown} from '../format/index.js';
 import {useCountdown} from '../timers/index.js';
 
 const GROUP_LENGTH = PAIRING_CODE_LENGTH / 2;
@@ -13,7 +13,7 @@ export function usePairingCode(pairingCode) {
     codeText: `${pairingCode.slice(0, GROUP_LENGTH)}-${pairingCode.slice(GROUP_LENGTH)}`,
     isExpired: remainingSeconds === 0,
     expiryText: t('gate.kiosks.pairing.expiresIn', {
-      time: moment.utc(1000 * remainingSeconds).format('m:ss'),
+      time: formatCountdown(1000 * remainingSeconds),
     }),
   };
 }

@@ -1,8 +1,8 @@
 import {GUARD_PIN_LENGTH} from '@portico/domain/gate';
-import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
+import {formatCountdown} from '../format/index.js';
 import {selectKioskSession} from '../session/index.js';
 import {useCurrentTimeMs} from '../timers/index.js';
 import {checkGuardPin, MAX_PIN_ATTEMPTS} from './guardPin.js';
@@ -29,7 +29,7 @@ export function usePinEntry(onUnlock) {
   }
 
   function getErrorText() {
-    if (lockoutMs > 0) return t('kiosk.pin.locked', {time: moment.utc(lockoutMs).format('m:ss')});
+    if (lockoutMs > 0) return t('kiosk.pin.locked', {time: formatCountdown(lockoutMs)});
     if (!guardPin?.failureCount) return null;
     return t('kiosk.pin.incorrect', {count: Math.max(1, MAX_PIN_ATTEMPTS - guardPin.failureCount)});
   }

@@ -32,6 +32,8 @@ export function useSetupSteps() {
     query,
     steps,
     isComplete,
+    /** True while the organisation lacks a site or an employee. The other steps are optional. */
+    needsSetup: Boolean(query.data) && !(status.hasSite && status.hasEmployee),
     doneFraction: doneCount / steps.length,
     progressText: isComplete
       ? t('organisation.setup.complete')

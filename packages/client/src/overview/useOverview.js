@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {usePagedList} from '../api/index.js';
 import {formatLongDate, getToday, joinDetails} from '../format/index.js';
 import {describeGateEvent, gateApi} from '../gate/index.js';
-import {organisationApi} from '../organisation/index.js';
+import {useSetupSteps} from '../organisation/index.js';
 import {describeOverview} from './describeOverview.js';
 import {overviewApi} from './overviewApi.js';
 
@@ -17,7 +17,7 @@ export function useOverview(siteId) {
     {siteId},
     {pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true},
   );
-  const {data: setup} = organisationApi.useGetSetupStatusQuery();
+  const {needsSetup} = useSetupSteps();
   const gateEvents = usePagedList(
     gateApi.endpoints.listGateEvents,
     {siteId, limit: GATE_EVENT_COUNT},
@@ -31,6 +31,6 @@ export function useOverview(siteId) {
     ),
     overview: query.data && describeOverview(query.data, siteId),
     gateEvents: {...gateEvents, hasMore: false},
-    needsSetup: Boolean(setup) && !(setup.hasSite && setup.hasEmployee),
+    needsSetup,
   };
 }

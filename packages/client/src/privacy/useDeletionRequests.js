@@ -22,11 +22,14 @@ function describeRequest(request, t) {
 export function useDeletionRequests() {
   const {t} = useTranslation();
   const [confirmRequest] = privacyApi.useConfirmDeletionRequestMutation();
+  const list = usePagedList(privacyApi.endpoints.listDeletionRequests, undefined, {
+    mapItem: request => describeRequest(request, t),
+  });
+
   return {
     explanation: t('privacy.requests.explanation', {days: EMPLOYEE_DELETION_DELAY_DAYS}),
-    list: usePagedList(privacyApi.endpoints.listDeletionRequests, undefined, {
-      mapItem: request => describeRequest(request, t),
-    }),
+    list,
+    hasOpenRequests: list.items.some(request => request.isOpen),
     confirmation: useConfirmation({
       describe: ({title}) => ({
         title: t('privacy.requests.confirmTitle', {name: title}),

@@ -7,7 +7,10 @@ const LANGUAGE_OPTIONS = [
   {value: 'es', label: 'Español'},
 ];
 
-/** `{language, theme}`, each as the `{label, options, value, onChange}` of a choice control. */
+/**
+ * `{language, theme}`, each as the `{label, options, value, onChange}` of a choice control.
+ * `otherLanguage` is the `{value, label}` of the language that is not selected.
+ */
 export function useAppearanceSettings() {
   const {t} = useTranslation();
   const {language, theme, setLanguage, setTheme} = usePreferences();
@@ -18,6 +21,7 @@ export function useAppearanceSettings() {
       value: language,
       onChange: setLanguage,
     },
+    otherLanguage: LANGUAGE_OPTIONS.find(option => option.value !== language),
     theme: {
       label: t('settings.theme'),
       options: THEMES.map(value => ({value, label: t(`settings.themes.${value}`)})),

@@ -3,17 +3,23 @@ import {useEffect} from 'react';
 import {usePagedList} from '../api/index.js';
 import {sitesApi} from './sitesApi.js';
 
-/** Every active site, as `sites` and as the `options` of a picker. */
-export function useSiteOptions() {
+/**
+ * Every active site, as `sites` and as the `options` of a picker. `emptyLabel` adds a first option
+ * whose value is null.
+ */
+export function useSiteOptions(emptyLabel) {
   const list = usePagedList(sitesApi.endpoints.listSites, {limit: MAX_PAGE_SIZE});
 
   useEffect(() => {
     if (!list.error) list.loadMore();
   });
 
+  const emptyOptions = emptyLabel ? [{value: null, label: emptyLabel}] : [];
+  const siteOptions = list.items.map(site => ({value: site.id, label: site.name}));
+
   return {
     sites: list.items,
-    options: list.items.map(site => ({value: site.id, label: site.name})),
+    options: [...emptyOptions, ...siteOptions],
     isLoading: list.isLoading,
   };
 }

@@ -1,6 +1,7 @@
 export const STORAGE_KEYS = {
   credentials: 'portico.credentials',
   deviceId: 'portico.deviceId',
+  linkedOrganisationCode: 'portico.linkedOrganisationCode',
   preferences: 'portico.preferences',
   responses: 'portico.responses',
   serverUrl: 'portico.serverUrl',

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useForm} from '../forms/index.js';
 import {useErrorText} from '../i18n/index.js';
 import {useServices} from '../services/index.js';
-import {LINKED_CODE_STORAGE_KEY} from './useBookingLink.js';
+import {STORAGE_KEYS} from '../storage/index.js';
 import {visitsApi} from './visitsApi.js';
 
 /** The code of the last booking link: undefined while it loads, then a string or null. */
@@ -12,7 +12,7 @@ function useLinkedCode() {
   const {storage} = useServices();
   const [linkedCode, setLinkedCode] = useState();
   useEffect(() => {
-    storage.getItem(LINKED_CODE_STORAGE_KEY).then(setLinkedCode);
+    storage.getItem(STORAGE_KEYS.linkedOrganisationCode).then(setLinkedCode);
   }, [storage]);
   return linkedCode;
 }

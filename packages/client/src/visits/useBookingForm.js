@@ -7,8 +7,8 @@ import {formatDuration, parseInstant} from '../format/index.js';
 import {useForm} from '../forms/index.js';
 import {i18n} from '../i18n/index.js';
 import {useServices} from '../services/index.js';
+import {STORAGE_KEYS} from '../storage/index.js';
 import {formatVisitTime} from './describeVisit.js';
-import {LINKED_CODE_STORAGE_KEY} from './useBookingLink.js';
 import {useDatePicker} from './useDatePicker.js';
 import {useHostPicker} from './useHostPicker.js';
 import {useSlotPicker} from './useSlotPicker.js';
@@ -58,7 +58,7 @@ function useSaveBooking(visit) {
   return async function saveBooking(body) {
     if (visit) return rescheduleVisit({id: visit.id, body}).unwrap();
     const bookedVisit = await bookVisit(body).unwrap();
-    await storage.removeItem(LINKED_CODE_STORAGE_KEY);
+    await storage.removeItem(STORAGE_KEYS.linkedOrganisationCode);
     return bookedVisit;
   };
 }

@@ -1,9 +1,8 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useServices} from '../services/index.js';
 import {usePerson} from '../session/index.js';
+import {STORAGE_KEYS} from '../storage/index.js';
 import {getScreenBeforeBooking} from './onboardingSteps.js';
-
-export const LINKED_CODE_STORAGE_KEY = 'portico.linkedOrganisationCode';
 
 /**
  * Follows an organisation's booking link with `openScreen(name, params)`. The code is stored, so
@@ -18,6 +17,6 @@ export function useBookingLink(code, openScreen) {
   });
 
   useEffect(() => {
-    storage.setItem(LINKED_CODE_STORAGE_KEY, code).then(() => openNextScreen());
+    storage.setItem(STORAGE_KEYS.linkedOrganisationCode, code).then(() => openNextScreen());
   }, [storage, code]);
 }

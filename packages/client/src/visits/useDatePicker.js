@@ -1,12 +1,10 @@
-import {DATE_FORMAT} from '@portico/domain/validation';
+import {addCalendarDays} from '@portico/domain/attendance';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDateRange, formatLongDate, getWeekdayNames} from '../format/index.js';
 
 const DAYS_PER_PAGE = 7;
-
-const addDays = (date, dayCount) => moment(date).add(dayCount, 'days').format(DATE_FORMAT);
 
 function describeDay(date) {
   return {
@@ -24,7 +22,7 @@ export function useDatePicker({today, initialDate = today, onChange}) {
   const date = chosenDate < today ? today : chosenDate;
   const pageIndex = Math.floor(moment(date).diff(today, 'days') / DAYS_PER_PAGE);
   const dates = Array.from({length: DAYS_PER_PAGE}, (_, index) =>
-    addDays(today, pageIndex * DAYS_PER_PAGE + index),
+    addCalendarDays(today, pageIndex * DAYS_PER_PAGE + index),
   );
 
   function selectDate(nextDate) {
@@ -40,8 +38,9 @@ export function useDatePicker({today, initialDate = today, onChange}) {
       label: formatDateRange(dates[0], dates[DAYS_PER_PAGE - 1]),
       previousLabel: t('visits.booking.previousWeek'),
       nextLabel: t('visits.booking.nextWeek'),
-      onPrevious: pageIndex > 0 ? () => selectDate(addDays(date, -DAYS_PER_PAGE)) : undefined,
-      onNext: () => selectDate(addDays(date, DAYS_PER_PAGE)),
+      onPrevious:
+        pageIndex > 0 ? () => selectDate(addCalendarDays(date, -DAYS_PER_PAGE)) : undefined,
+      onNext: () => selectDate(addCalendarDays(date, DAYS_PER_PAGE)),
     },
   };
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatTime, parseInstant} from '../format/index.js';
+import {formatTime, formatTimeZone, parseInstant} from '../format/index.js';
 import {useErrorText} from '../i18n/index.js';
 import {visitsApi} from './visitsApi.js';
 
@@ -14,7 +14,7 @@ function getDayPart(start) {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-const getCityName = timeZone => timeZone.split('/').pop().replace(/_/g, ' ');
+const getCityName = timeZone => formatTimeZone(timeZone).split('/').pop();
 
 /** The start times of one date at a site, a part of the day at a time. `field` holds the choice. */
 export function useSlotPicker({code, site, date, field}) {

@@ -4,10 +4,7 @@ import {SelectField} from './SelectField.jsx';
 
 /** The value is a site's id. `emptyLabel` adds a first choice whose value is null. */
 export function SiteField({emptyLabel, ...props}) {
-  const {options} = useSiteOptions();
+  const {options} = useSiteOptions(emptyLabel);
   const {value, ...fieldProps} = bindField(props);
-  const emptyOptions = emptyLabel ? [{value: null, label: emptyLabel}] : [];
-  return (
-    <SelectField options={[...emptyOptions, ...options]} value={value || null} {...fieldProps} />
-  );
+  return <SelectField options={options} value={value || null} {...fieldProps} />;
 }

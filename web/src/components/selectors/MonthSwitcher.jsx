@@ -1,18 +1,7 @@
-import {addMonths, formatMonth} from '@portico/client/format';
-import {useTranslation} from 'react-i18next';
+import {useMonthSwitcher} from '@portico/client/forms';
 import {PeriodSwitcher} from './PeriodSwitcher.jsx';
 
-export function MonthSwitcher({month, onChange, minMonth, maxMonth}) {
-  const {t} = useTranslation();
-  const hasPrevious = !minMonth || month > minMonth;
-  const hasNext = !maxMonth || month < maxMonth;
-  return (
-    <PeriodSwitcher
-      label={formatMonth(month)}
-      previousLabel={t('common.previousMonth')}
-      nextLabel={t('common.nextMonth')}
-      onPrevious={hasPrevious ? () => onChange(addMonths(month, -1)) : undefined}
-      onNext={hasNext ? () => onChange(addMonths(month, 1)) : undefined}
-    />
-  );
+export function MonthSwitcher({month, maxMonth, onChange}) {
+  const switcherProps = useMonthSwitcher({month, maxMonth, onChange});
+  return <PeriodSwitcher {...switcherProps} />;
 }

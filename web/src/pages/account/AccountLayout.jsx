@@ -9,8 +9,7 @@ import {WelcomePanel} from './WelcomePanel.jsx';
 /** The frame of the pages that come before the app shell: sign-in and onboarding. */
 export function AccountLayout({title, message, artwork, footer, showsWelcome = false, children}) {
   const person = usePerson();
-  const {language} = useAppearanceSettings();
-  const otherLanguage = language.options.find(option => option.value !== language.value);
+  const {language, otherLanguage} = useAppearanceSettings();
   usePageTitle(title);
 
   return (

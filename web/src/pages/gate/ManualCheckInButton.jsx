@@ -4,7 +4,7 @@ import {MAX_OVERRIDE_COMMENT_LENGTH} from '@portico/domain/gate';
 import {useTranslation} from 'react-i18next';
 import {ActionButton, FormDialog, Notice, TextAreaField} from '../../components/index.js';
 
-/** Renders nothing unless an admin is looking at an approved visit. */
+/** Renders nothing unless an admin views an approved visit whose visitor is not blocked. */
 export function ManualCheckInButton({visit}) {
   const {t} = useTranslation();
   const {isAvailable, form} = useManualCheckIn(visit);

@@ -1,8 +1,7 @@
 import {Group, Progress, SimpleGrid, Stack, Text} from '@mantine/core';
-import {describeTeamLeave, listRequestBalances} from '@portico/client/leave';
+import {describeTeamLeave, listLeaveDetailRows, listRequestBalances} from '@portico/client/leave';
 import {useTranslation} from 'react-i18next';
-import {Card, PersonLabel} from '../../components/index.js';
-import {LeaveDetailsCard} from './LeaveDetailsCard.jsx';
+import {Card, DetailsCard, PersonLabel} from '../../components/index.js';
 
 function renderBalance({name, remainingText, yearlyText, summaryText, fraction, tone, effect}) {
   return (
@@ -28,7 +27,7 @@ export function LeaveApprovalDetails({request}) {
 
   return (
     <>
-      <LeaveDetailsCard request={request} />
+      <DetailsCard details={listLeaveDetailRows(request)} />
       <SimpleGrid cols={{base: 1, sm: balances.length > 0 ? 2 : 1}} spacing="lg">
         {balances.length > 0 && (
           <Card title={t('leave.detail.balance')}>{balances.map(renderBalance)}</Card>

@@ -1,17 +1,32 @@
 import {Button} from '@mantine/core';
-import {describeLeaveRequest, leaveApi, useLeaveCancellation} from '@portico/client/leave';
+import {
+  describeLeaveRequest,
+  leaveApi,
+  listLeaveDetailRows,
+  useLeaveCancellation,
+} from '@portico/client/leave';
 import {useTranslation} from 'react-i18next';
 import {useParams} from 'react-router';
-import {ConfirmDialog, Page, QueryView, SplitLayout, StatusChip} from '../../components/index.js';
+import {
+  ConfirmDialog,
+  DetailsCard,
+  Page,
+  QueryView,
+  SplitLayout,
+  StatusChip,
+} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.jsx';
-import {LeaveDetailsCard} from './LeaveDetailsCard.jsx';
 
 function renderRequest(request) {
   const {subtitle, chip} = describeLeaveRequest(request);
   return (
     <SplitLayout aside={<ApprovalProgress progress={request.progress} />}>
-      <LeaveDetailsCard request={request} title={subtitle} action={<StatusChip {...chip} />} />
+      <DetailsCard
+        details={listLeaveDetailRows(request)}
+        title={subtitle}
+        action={<StatusChip {...chip} />}
+      />
     </SplitLayout>
   );
 }

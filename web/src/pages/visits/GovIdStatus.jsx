@@ -2,9 +2,15 @@ import {Stack} from '@mantine/core';
 import {describeGovId} from '@portico/client/govIds';
 import {useIdNextStep} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {ActionButton, Card, ListRow, ResultView, RowList} from '../../components/index.js';
+import {
+  ActionButton,
+  Card,
+  DetailsCard,
+  ListRow,
+  ResultView,
+  RowList,
+} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
-import {DetailsCard} from './DetailsCard.jsx';
 
 export function GovIdStatus({govId}) {
   const {t} = useTranslation();

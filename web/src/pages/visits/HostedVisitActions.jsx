@@ -15,7 +15,7 @@ export function HostedVisitActions({visit, actions, phoneUrl, canDecide, canBloc
           to={getPath('ApprovalDetail', {subject: 'visit', id: visit.id})}
         />
       )}
-      {!visit.isBlocked && <ManualCheckInButton visit={visit} />}
+      <ManualCheckInButton visit={visit} />
       {phoneUrl && (
         <ActionButton
           component="a"

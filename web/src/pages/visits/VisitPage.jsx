@@ -5,6 +5,7 @@ import {useParams} from 'react-router';
 import {
   Card,
   ConfirmDialog,
+  DetailsCard,
   IconDisc,
   Notice,
   Page,
@@ -13,7 +14,6 @@ import {
 } from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
 import {ApprovalProgress} from '../approvals/ApprovalProgress.jsx';
-import {DetailsCard} from './DetailsCard.jsx';
 import {OwnVisitActions} from './OwnVisitActions.jsx';
 
 export function VisitPage() {

@@ -1,9 +1,8 @@
 import {useIsAdmin} from '@portico/client/session';
 import {describeVisitRequest} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {Notice, ProfileCard} from '../../components/index.js';
+import {DetailsCard, Notice, ProfileCard} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
-import {DetailsCard} from './DetailsCard.jsx';
 
 export function VisitRequestDetails({visit}) {
   const {t} = useTranslation();

@@ -1,8 +1,15 @@
 import {useVisitorProfile} from '@portico/client/visits';
 import {useTranslation} from 'react-i18next';
-import {ActionButton, Card, ListRow, Page, ProfileCard, RowList} from '../../components/index.js';
+import {
+  ActionButton,
+  Card,
+  DetailsCard,
+  ListRow,
+  Page,
+  ProfileCard,
+  RowList,
+} from '../../components/index.js';
 import {getPath} from '../../routing/getPath.js';
-import {DetailsCard} from './DetailsCard.jsx';
 
 export function VisitorProfilePage() {
   const {t} = useTranslation();

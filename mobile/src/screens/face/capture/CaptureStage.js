@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsTablet} from '../../../hooks/useIsTablet.js';
 import {useStyles} from '../../../theme/index.js';
 import {CaptureChecks} from './CaptureChecks.js';
 import {CaptureHint} from './CaptureHint.js';
 import {CaptureOval} from './CaptureOval.js';
-
-const MIN_TABLET_SIDE = 600;
 
 /** Lays the oval, the hint and the checks over the camera preview in `children`. */
 export function CaptureStage({header, guidance, notice, children}) {
@@ -17,7 +16,7 @@ export function CaptureStage({header, guidance, notice, children}) {
   const {width, height} = useWindowDimensions();
   const [bodyTop, setBodyTop] = useState(0);
   const [ovalArea, setOvalArea] = useState(null);
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isTablet = useIsTablet();
   // A phone on its side has no room above and below the oval.
   const isRow = width > height && !isTablet;
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};

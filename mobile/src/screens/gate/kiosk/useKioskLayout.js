@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
+import {useIsTablet} from '../../../hooks/useIsTablet.js';
 
-const MIN_TABLET_SIDE = 600;
 // Visitors read a tablet from a step away.
 const TABLET_SIZES = {
   titleStyle: {fontSize: 52, lineHeight: 66},
@@ -16,7 +16,7 @@ const PHONE_SIZES = {
 export function useKioskLayout() {
   const {width, height, fontScale} = useWindowDimensions();
   const isLandscape = width > height;
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isTablet = useIsTablet();
   return {
     ...(isTablet ? TABLET_SIZES : PHONE_SIZES),
     isLandscape,

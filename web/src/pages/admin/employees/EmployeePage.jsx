@@ -5,7 +5,7 @@ import {
   ActionButton,
   Card,
   ConfirmDialog,
-  DetailRow,
+  DetailsCard,
   ListRow,
   Page,
   ProfileCard,
@@ -56,11 +56,7 @@ export function EmployeePage() {
               subtitle={employee.email}
               chips={[...employee.roleChips, employee.statusChip]}
             />
-            <Card title={t('employees.details')}>
-              {details.map(detail => (
-                <DetailRow key={detail.label} {...detail} />
-              ))}
-            </Card>
+            <DetailsCard title={t('employees.details')} details={details} />
           </SplitLayout>
         )}
       </QueryView>

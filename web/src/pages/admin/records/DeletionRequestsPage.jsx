@@ -20,7 +20,7 @@ function renderPerson({title, personName, personEmail}) {
 
 export function DeletionRequestsPage() {
   const {t} = useTranslation();
-  const {list, explanation, confirmation} = useDeletionRequests();
+  const {list, explanation, hasOpenRequests, confirmation} = useDeletionRequests();
   const columns = [
     {key: 'person', header: t('privacy.requests.person'), render: renderPerson},
     {
@@ -46,7 +46,7 @@ export function DeletionRequestsPage() {
       title={t('navigation.screens.DeletionRequests')}
       subtitle={t('privacy.requests.subtitle')}
     >
-      {list.items.some(request => request.isOpen) && (
+      {hasOpenRequests && (
         <Notice
           message={explanation}
           action={{label: t('navigation.screens.Exports'), to: getPath('Exports')}}

@@ -21,7 +21,7 @@ export function HomePage() {
   const {t} = useTranslation();
   const person = usePerson();
   const isAdmin = useIsAdmin();
-  const {query, today} = useToday();
+  const {query, today, errorText} = useToday();
   const stats = useHomeStats();
 
   const aside = (
@@ -43,7 +43,7 @@ export function HomePage() {
       {isAdmin && <SetupPrompt />}
       <FaceNotice />
       <SplitLayout aside={aside}>
-        <TodayCard query={query} today={today} />
+        <TodayCard today={today} errorText={errorText} onRetry={query.refetch} />
         {today?.hasRecentHours && (
           <Card
             title={t('attendance.home.recentHours')}

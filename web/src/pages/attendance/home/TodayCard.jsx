@@ -1,5 +1,4 @@
 import {Skeleton} from '@mantine/core';
-import {useErrorText} from '@portico/client/i18n';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import {Card, Icon, Notice, StatusChip} from '../../../components/index.js';
@@ -9,10 +8,8 @@ import {ShiftFigures} from '../ShiftFigures.jsx';
 import classes from './TodayCard.module.css';
 
 /** The button works before today's status has loaded, and when it fails to. */
-export function TodayCard({query, today}) {
+export function TodayCard({today, errorText, onRetry}) {
   const {t} = useTranslation();
-  const getErrorText = useErrorText();
-  const hasFailed = !today && query.isError && !query.isFetching;
 
   return (
     <Card
@@ -30,13 +27,13 @@ export function TodayCard({query, today}) {
           {t('attendance.mark.title')}
         </PulseRings>
         {today && <ShiftFigures figures={today.figures} isStacked />}
-        {!today && !hasFailed && <Skeleton height="100%" mih={54} radius="md" aria-busy />}
-        {hasFailed && (
+        {!today && !errorText && <Skeleton height="100%" mih={54} radius="md" aria-busy />}
+        {errorText && (
           <Notice
             tone="warning"
             title={t('attendance.home.loadFailed')}
-            message={getErrorText(query.error)}
-            action={{label: t('common.retry'), onClick: query.refetch}}
+            message={errorText}
+            action={{label: t('common.retry'), onClick: onRetry}}
           />
         )}
       </div>

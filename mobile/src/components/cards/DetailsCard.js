@@ -1,4 +1,5 @@
-import {Card, DetailRow} from '../../components/index.js';
+import {DetailRow} from '../lists/DetailRow.js';
+import {Card} from './Card.js';
 
 export function DetailsCard({details}) {
   return (

@@ -10,15 +10,15 @@ const DEFAULT_HOLDER = {
   optionalData: '',
 };
 
-const pad = (text, length) => text.replaceAll(' ', '<').padEnd(length, '<').slice(0, length);
+const padField = (text, length) => text.replaceAll(' ', '<').padEnd(length, '<').slice(0, length);
 const appendCheckDigit = text => text + computeCheckDigit(text);
 
 function createFields(overrides) {
   const holder = {...DEFAULT_HOLDER, ...overrides};
   return {
-    state: pad(holder.state, 3),
+    state: padField(holder.state, 3),
     name: `${holder.surname}<<${holder.givenNames}`,
-    number: appendCheckDigit(pad(holder.number, 9)),
+    number: appendCheckDigit(padField(holder.number, 9)),
     birth: appendCheckDigit(holder.birthDate),
     expiry: appendCheckDigit(holder.expiryDate),
     optionalData: holder.optionalData,
@@ -28,10 +28,10 @@ function createFields(overrides) {
 /** The two lines of a passport's machine-readable zone (TD3). */
 export function createPassportMrz(overrides) {
   const {state, name, number, birth, expiry, optionalData} = createFields(overrides);
-  const optional = appendCheckDigit(pad(optionalData, 14));
+  const optional = appendCheckDigit(padField(optionalData, 14));
   const composite = computeCheckDigit(number + birth + expiry + optional);
   return [
-    pad(`P<${state}${name}`, 44),
+    padField(`P<${state}${name}`, 44),
     `${number}${state}${birth}M${expiry}${optional}${composite}`,
   ];
 }
@@ -39,7 +39,7 @@ export function createPassportMrz(overrides) {
 /** The three lines of an identity card's machine-readable zone (TD1). */
 export function createCardMrz(overrides) {
   const {state, name, number, birth, expiry, optionalData} = createFields(overrides);
-  const firstLine = pad(`ID${state}${number}${optionalData}`, 30);
+  const firstLine = padField(`ID${state}${number}${optionalData}`, 30);
   const composite = computeCheckDigit(firstLine.slice(5) + birth + expiry);
-  return [firstLine, pad(`${birth}M${expiry}${state}`, 29) + composite, pad(name, 30)];
+  return [firstLine, padField(`${birth}M${expiry}${state}`, 29) + composite, padField(name, 30)];
 }

@@ -1,5 +1,5 @@
 /** A page as OCR returns it, with one printed line below another. */
-export function createPage({printedTexts = [], mrzReadings = []}) {
+export function createPage({printedTexts = [], mrzReadings = [], letterAlternatives = []}) {
   const printedLines = printedTexts.map((text, index) => ({
     text,
     left: 0,
@@ -7,5 +7,5 @@ export function createPage({printedTexts = [], mrzReadings = []}) {
     top: 30 * index,
     bottom: 30 * index + 20,
   }));
-  return {printedLines, mrzReadings};
+  return {printedLines, mrzReadings, letterAlternatives};
 }

@@ -18,7 +18,7 @@ export function createScanReader({idleTimeoutMs = 60_000, maxPendingCount = 6} =
   });
   const pendingTasks = new Set();
 
-  /** Returns `{printedLines, mrzReadings, uprightImage}` for each image that shows text. */
+  /** Returns readPageText's result and `uprightImage` for each image that shows text. */
   async function readPages(images) {
     if (pendingTasks.size >= maxPendingCount) {
       throw new ApiError(

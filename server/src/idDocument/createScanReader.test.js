@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {drawDocument} from '../../../test/idDocuments/drawDocument.js';
 import {createScanReader} from './createScanReader.js';
@@ -22,6 +23,17 @@ describe('createScanReader', () => {
     const [page] = await scanReader.readPages([image]);
 
     expect(page.printedLines[0].text).toContain('LICENCE');
+  });
+
+  test('reads a scan rotated by any right angle exactly as the upright scan', async () => {
+    const image = await drawDocument({title: 'DRIVING LICENCE'});
+    const images = await Promise.all(
+      [0, 90, 180, 270].map(degrees => sharp(image).rotate(degrees).png().toBuffer()),
+    );
+
+    const [uprightPage, ...rotatedPages] = await openScanReader().readPages(images);
+
+    expect(rotatedPages).toEqual([uprightPage, uprightPage, uprightPage]);
   });
 
   test('throws SERVER_BUSY when maxPendingCount checks are pending', async () => {

@@ -17,11 +17,12 @@ export function compareFields({idType, idNumber, fullName}, pages) {
     page.printedLines.map(line => ({...line, pageIndex})),
   );
   const mrz = parseMrz(pages.flatMap(page => page.mrzReadings));
+  const letterAlternatives = pages.flatMap(page => page.letterAlternatives);
   const printedExpiryDate = hasExpiryDate(idType) ? findPrintedExpiryDate(printedLines) : null;
   return {
     isReadable: mrz.expiryDate !== null || printedLines.length >= MIN_PRINTED_LINE_COUNT,
     numberMatches: matchesNumber({idType, idNumber}, {mrz, printedLines}),
-    nameMatches: matchesName(fullName, {mrz, printedLines}),
+    nameMatches: matchesName(fullName, {mrz, printedLines, letterAlternatives}),
     expiryDate: mrz.expiryDate ?? printedExpiryDate,
   };
 }

@@ -141,6 +141,15 @@ describe('name in the machine-readable zone', () => {
     expect(compareWithPage({fullName}, {mrzReadings})).toMatchObject({nameMatches});
   });
 
+  test.each(['Daniel Okafor', 'Daniel Okafdr'])(
+    'refuses %s when the readings are tied',
+    fullName => {
+      const mrzReadings = ['OKAFOR', 'OKAFDR'].flatMap(surname => createPassportMrz({surname}));
+
+      expect(compareWithPage({fullName}, {mrzReadings}).nameMatches).toBe(false);
+    },
+  );
+
   test('uses the printed name where OCR dropped a letter of the zone', () => {
     const page = {printedTexts: ['OKAFOR'], mrzReadings: createPassportMrz({surname: 'OKAFR'})};
 
@@ -171,6 +180,24 @@ describe('printed name', () => {
     [['DANIEL SMITH', '12 OKAFOR STREET']],
   ])('refuses %j', printedTexts => {
     expect(compareWithPage({}, {printedTexts}).nameMatches).toBe(false);
+  });
+});
+
+describe('uncertain letters', () => {
+  function createUncertainPage(text, index, alternative) {
+    const alternativesByIndex = [...text].map(() => []).with(index, [alternative]);
+    return {printedTexts: [text], letterAlternatives: [{text, alternativesByIndex}]};
+  }
+
+  test.each([
+    ['refuses a letter with an almost equally likely alternative', 'ANA ROMERO', 'B', 0.8, false],
+    ['accepts a letter with an unlikely alternative', 'ANA ROMERO', 'B', 0.3, true],
+    ['refuses an N that may be a misread M', 'ANA RONERO', 'M', 0.3, false],
+    ['accepts an M whose alternative is its usual misreading', 'ANA ROMERO', 'N', 0.8, true],
+  ])('%s', (_title, fullName, character, ratio, nameMatches) => {
+    const page = createUncertainPage(fullName, 'ANA RO'.length, {character, ratio});
+
+    expect(compareWithPage({fullName}, page)).toMatchObject({nameMatches});
   });
 });
 

@@ -10,7 +10,7 @@ const MIN_PRINTED_NUMBER_LENGTH = 6;
 const MIN_PRINTED_DIGIT_COUNT = 3;
 const MAX_MRZ_MISREAD_COUNT = 2;
 
-export function compactNumber(text) {
+function compactNumber(text) {
   return text
     .normalize('NFKC')
     .toUpperCase()

@@ -1,5 +1,5 @@
 import {computeEditDistance} from './editDistance.js';
-import {isSpellingContradicted} from './isSpellingContradicted.js';
+import {isSpellingContradicted, isSpellingUncertain} from './spellingEvidence.js';
 import {findSpellingEnds, splitName, transliterateWord} from './transliteration.js';
 
 // OCR can drop the spaces of a name. This bounds the search for the words that it ran together.
@@ -96,18 +96,33 @@ function matchesPrintedName(printedLines, typedWords) {
   });
 }
 
-function hasContradictedWord(typedWords, {mrz, printedLines}) {
-  const readWords = [
+function listReadWords({mrz, printedLines}) {
+  return [
     ...mrz.names.flatMap(({surnames, givenNames}) => [...surnames, ...givenNames]),
     ...printedLines.flatMap(({text}) => splitWords(text)),
   ];
-  // Another transliteration, or another of the holder's names, is no rival spelling.
+}
+
+function listReadingsOf(word, typedWords, readWords) {
+  return readWords.filter(readWord => findSpellingWords(readWord, typedWords)?.includes(word));
+}
+
+function hasUncertainWord(typedWords, readWords, letterAlternatives) {
+  return typedWords.some(word => {
+    const readings = listReadingsOf(word, typedWords, readWords);
+    return (
+      readings.length > 0 &&
+      readings.every(reading => isSpellingUncertain(reading, letterAlternatives))
+    );
+  });
+}
+
+function hasContradictedWord(typedWords, readWords) {
+  // Another transliteration, or another of the holder's names, is not an alternative spelling.
   const otherWords = readWords.filter(readWord => !findSpellingWords(readWord, typedWords));
   return typedWords.some(word => {
     const spelling = transliterateWord(word);
-    const ownReadings = readWords
-      .filter(readWord => findSpellingWords(readWord, typedWords)?.includes(word))
-      .map(() => spelling);
+    const ownReadings = listReadingsOf(word, typedWords, readWords).map(() => spelling);
     return (
       ownReadings.length > 0 && isSpellingContradicted(spelling, [...ownReadings, ...otherWords])
     );
@@ -115,14 +130,16 @@ function hasContradictedWord(typedWords, {mrz, printedLines}) {
 }
 
 /** Whether `fullName` is the holder's, in any word order and any ICAO 9303 transliteration. */
-export function matchesName(fullName, {mrz, printedLines}) {
+export function matchesName(fullName, {mrz, printedLines, letterAlternatives}) {
   const typedWords = [...new Set(splitName(fullName))];
   if (typedWords.length === 0) return false;
+  const readWords = listReadWords({mrz, printedLines});
+  if (hasUncertainWord(typedWords, readWords, letterAlternatives)) return false;
   // One printed word, such as a town, cannot be told from a mononym.
   if (mrz.names.length === 0) {
     return typedWords.length > 1 && matchesPrintedName(printedLines, typedWords);
   }
-  if (hasContradictedWord(typedWords, {mrz, printedLines})) return false;
+  if (hasContradictedWord(typedWords, readWords)) return false;
   const printedWords = printedLines.flatMap(({text}) =>
     alignWords(splitWords(text), typedWords).flat(),
   );

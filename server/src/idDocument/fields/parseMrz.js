@@ -1,3 +1,4 @@
+import {DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment';
 import {computeCheckDigit} from './checkDigit.js';
 import {convertToDigits, convertToLetters, repairDocumentNumber} from './ocrConfusions.js';
@@ -34,7 +35,7 @@ function findDateBlock(line) {
     const hasSex = /^[\d<]{7}[MF]$/.test(convertToDigits(birthField) + line[index + 7]);
     if (expiry && (hasSex || readCheckedDate(birthField))) {
       const century = Number(expiry.slice(0, 2)) >= FIRST_YEAR_OF_LAST_CENTURY ? '19' : '20';
-      const expiryDate = moment.utc(century + expiry, 'YYYYMMDD').format('YYYY-MM-DD');
+      const expiryDate = moment.utc(century + expiry, 'YYYYMMDD').format(DATE_FORMAT);
       return {expiryDate, prefix: line.slice(0, index)};
     }
   }

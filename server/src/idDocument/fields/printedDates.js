@@ -1,3 +1,4 @@
+import {DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment';
 
 // English, Spanish, French, Portuguese and German abbreviations.
@@ -35,7 +36,7 @@ function convertToIsoDate({year, month, monthName, day, first, second}, isMonthF
     : Number(month ?? numericMonth) - 1;
   const fullYear = year.length === 2 ? moment.parseTwoDigitYear(year) : Number(year);
   const date = moment.utc([fullYear, monthIndex, Number(day ?? numericDay)]);
-  return date.isValid() ? date.format('YYYY-MM-DD') : null;
+  return date.isValid() ? date.format(DATE_FORMAT) : null;
 }
 
 function findDateMatches(text) {

@@ -78,7 +78,7 @@ async function readMrzLines(ocr, page, boxes) {
   for (const line of findMrzLines(boxes)) {
     for (const {heightScale, ...options} of MRZ_VARIANTS) {
       const box = {...line, height: line.height * heightScale};
-      readings.push((await ocr.readMrzLine(page, box, options)).text);
+      readings.push(await ocr.readMrzLine(page, box, options));
     }
   }
   return readings;
@@ -86,7 +86,8 @@ async function readMrzLines(ocr, page, boxes) {
 
 /**
  * Reads an upright page. Returns `printedLines` as `{text, left, right, top, bottom}` from top to
- * bottom, and `mrzReadings`, several readings of each machine-readable line.
+ * bottom, `mrzReadings`, several readings of each machine-readable line, and `letterAlternatives`,
+ * `{text, alternativesByIndex}` for each of both.
  */
 export async function readPageText(ocr, page) {
   const detectedBoxes = (await ocr.detectText(page, DETECTION_SIDE_PX))
@@ -97,9 +98,16 @@ export async function readPageText(ocr, page) {
   for (const box of detectedBoxes) {
     boxes.push({...box, ...(await ocr.readPrintedLine(page, box))});
   }
-  const printedLines = boxes
+  const printedBoxes = boxes
     .filter(({text, confidence}) => confidence >= MIN_CONFIDENCE && !MRZ_PATTERN.test(text))
-    .sort((first, second) => first.y - second.y)
-    .map(box => ({text: box.text, ...getEdges(box)}));
-  return {printedLines, mrzReadings: await readMrzLines(ocr, page, boxes)};
+    .sort((first, second) => first.y - second.y);
+  const mrzLines = await readMrzLines(ocr, page, boxes);
+  return {
+    printedLines: printedBoxes.map(box => ({text: box.text, ...getEdges(box)})),
+    mrzReadings: mrzLines.map(({text}) => text),
+    letterAlternatives: [...printedBoxes, ...mrzLines].map(({text, alternativesByIndex}) => ({
+      text,
+      alternativesByIndex,
+    })),
+  };
 }

@@ -1,4 +1,5 @@
 import {Tensor} from 'onnxruntime-node';
+import {clamp} from '../../face/arithmetic.js';
 import {CHANNEL_COUNT} from './rgbImage.js';
 
 const LINE_HEIGHT_PX = 48;
@@ -8,10 +9,7 @@ const BLANK_CLASS_INDEX = 0;
 const STEP_WIDTH_PX = 8;
 const WINDOW_WIDTH_PX = 320;
 const WINDOW_OVERLAP_STEPS = 6;
-
-function clamp(value, min, max) {
-  return Math.min(Math.max(value, min), max);
-}
+const MIN_ALTERNATIVE_RATIO = 0.1;
 
 function sampleBilinear({data, width, height}, x, y, channel) {
   const column = clamp(Math.floor(x), 0, width - 2);
@@ -64,13 +62,18 @@ export function createAlphabet(dictionaryText, characters, weights = {}) {
   return [{character: '', weight: 1, classIndexes: [BLANK_CLASS_INDEX]}, ...symbols];
 }
 
+/** `alternatives` are other likely letters; `ratio` is their probability over the likeliest's. */
 function findLikeliestCharacter(probabilities, alphabet) {
-  let best = {character: '', probability: 0};
-  for (const {character, weight, classIndexes} of alphabet) {
-    const probability = weight * classIndexes.reduce((sum, index) => sum + probabilities[index], 0);
-    if (probability > best.probability) best = {character, probability};
-  }
-  return best;
+  const [best, ...others] = alphabet
+    .map(({character, weight, classIndexes}) => ({
+      character,
+      probability: weight * classIndexes.reduce((sum, index) => sum + probabilities[index], 0),
+    }))
+    .sort((first, second) => second.probability - first.probability);
+  const alternatives = others
+    .map(({character, probability}) => ({character, ratio: probability / best.probability}))
+    .filter(({character, ratio}) => /[A-Z]/.test(character) && ratio >= MIN_ALTERNATIVE_RATIO);
+  return {...best, alternatives};
 }
 
 /** Greedy CTC decoding: drops repeated steps, then blanks. */
@@ -79,11 +82,14 @@ function decodeSteps(steps) {
     ({character}, index) => character !== '' && character !== steps[index - 1]?.character,
   );
   const probabilitySum = symbols.reduce((sum, {probability}) => sum + probability, 0);
+  const isVisible = ({character}) => character !== ' ';
+  const trimmedSymbols = symbols.slice(
+    symbols.findIndex(isVisible),
+    symbols.findLastIndex(isVisible) + 1,
+  );
   return {
-    text: symbols
-      .map(({character}) => character)
-      .join('')
-      .trim(),
+    text: trimmedSymbols.map(({character}) => character).join(''),
+    alternativesByIndex: trimmedSymbols.map(({alternatives}) => alternatives),
     confidence: probabilitySum / Math.max(symbols.length, 1),
   };
 }
@@ -98,7 +104,7 @@ async function predictSteps(session, image, box, {alphabet, stretch = 1}) {
   );
 }
 
-/** Reads one text box as `{text, confidence}`. `options.stretch` scales its width. */
+/** Reads a box as `{text, alternativesByIndex, confidence}`. `options.stretch` scales its width. */
 export async function recogniseText(session, image, box, options) {
   return decodeSteps(await predictSteps(session, image, box, options));
 }

@@ -48,14 +48,18 @@ function findDocumentRegion(image, boxes) {
   return {left, top, width: right - left, height: Math.min(image.height, bottom) - top};
 }
 
-/** Turns a scan so that its text is upright and crops it to the document. Null if it has no text. */
-export async function straightenPage(ocr, image) {
+/** The scan's parallel text boxes and the angle along which they read. Null if it has no text. */
+export async function findTextLayout(ocr, image) {
   const boxes = findParallelBoxes(await ocr.detectText(image, DETECTION_SIDE_PX));
   if (boxes.length === 0) return null;
 
   const axisAngle = boxes[0].angle;
   const isUpright = await isReadableAlong(ocr, image, boxes, axisAngle);
-  const angle = isUpright ? axisAngle : axisAngle + Math.PI;
+  return {boxes, angle: isUpright ? axisAngle : axisAngle + Math.PI};
+}
+
+/** Rotates a scan so that its text is upright and crops it to the document. */
+export async function straightenPage(image, {boxes, angle}) {
   const rotatedImage = await renderRgbImage(
     openRgbImage(image).rotate(-Math.round((angle * 180) / Math.PI), {background: 'white'}),
   );

@@ -1,3 +1,5 @@
+import {computeMean} from '../../face/arithmetic.js';
+
 // A text box is a rotated rectangle: centre (x, y), width along the text, height across it, and
 // the direction of the text as a clockwise angle in radians.
 
@@ -11,7 +13,7 @@ const MIN_ELONGATION = 3;
 const MAX_ANGLE_SINE = 0.1;
 
 /** Returns the connected text pixels that include startIndex, and clears them in `mask`. */
-function takeRegion(mask, width, startIndex) {
+function extractConnectedRegion(mask, width, startIndex) {
   const points = [];
   const stack = [startIndex];
   while (stack.length > 0) {
@@ -27,17 +29,13 @@ function takeRegion(mask, width, startIndex) {
   return points;
 }
 
-function computeMean(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0) / items.length;
-}
-
 /** The rectangle along the principal axis of `points`, grown by UNCLIP_RATIO. */
 function fitTextBox(points) {
-  const meanX = computeMean(points, ({x}) => x);
-  const meanY = computeMean(points, ({y}) => y);
-  const varianceX = computeMean(points, ({x}) => (x - meanX) ** 2);
-  const varianceY = computeMean(points, ({y}) => (y - meanY) ** 2);
-  const covariance = computeMean(points, ({x, y}) => (x - meanX) * (y - meanY));
+  const meanX = computeMean(points.map(({x}) => x));
+  const meanY = computeMean(points.map(({y}) => y));
+  const varianceX = computeMean(points.map(({x}) => (x - meanX) ** 2));
+  const varianceY = computeMean(points.map(({y}) => (y - meanY) ** 2));
+  const covariance = computeMean(points.map(({x, y}) => (x - meanX) * (y - meanY)));
   const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
 
   const cosine = Math.cos(angle);
@@ -63,7 +61,7 @@ export function findTextBoxes(probabilities, width) {
   const boxes = [];
   for (let index = 0; index < mask.length; index++) {
     if (!mask[index]) continue;
-    const points = takeRegion(mask, width, index);
+    const points = extractConnectedRegion(mask, width, index);
     if (points.length >= MIN_REGION_PIXELS) boxes.push(fitTextBox(points));
   }
   return boxes;

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 
-export const IMAGE_WIDTH = 640;
-export const IMAGE_HEIGHT = 480;
+const IMAGE_WIDTH = 640;
+const IMAGE_HEIGHT = 480;
 export const FACE_BOX = {left: 240, top: 140, width: 160, height: 200};
 
 /** Returns a function from a position to repeatable noise, 0..255, in cells of `cellSide` pixels. */

@@ -1,13 +1,14 @@
 import {activitySchema} from '@portico/domain/activities';
 import {resolveSite} from '@portico/domain/geofence';
 import {validateInput} from '@portico/domain/validation';
+import {getUtcDate} from './attendanceRecords.js';
 import {buildSinglePage, filterRecords, getRecord} from './records.js';
 
 const describeActivity = ({personId, photo, ...activity}) => activity;
 
 export function registerActivityRoutes(fake) {
   const {activities, sites} = Object.assign(fake.state, {activities: []});
-  const getToday = () => fake.clock.now().toISOString().slice(0, 10);
+  const getToday = () => getUtcDate(fake.clock.now());
 
   fake.addRoute('POST /activities', 'employee', ({actor, body: {photo, ...fields}}) => {
     const {accuracyM, isMocked, ...input} = validateInput(activitySchema, fields);

@@ -59,7 +59,7 @@ function recordGateEvent(fake, site, visit, event) {
   });
 }
 
-function concludeCheck(fake, kiosk, visit, decision) {
+function recordCheckOutcome(fake, kiosk, visit, decision) {
   recordGateEvent(fake, kiosk.site, visit, {...decision, kioskName: kiosk.name});
   const {result, reason, tempC = null} = decision;
   return {
@@ -81,13 +81,14 @@ export function registerGateRoutes(fake) {
   fake.addRoute('POST /gate/scan', 'kiosk', ({kiosk, body}) => {
     const {visit, reason} = inspectCard(fake, kiosk, validateInput(gateScanSchema, body).qrPayload);
     if (!reason) return {result: 'proceed', reason};
-    return concludeCheck(fake, kiosk, visit, {result: 'denied', reason});
+    return recordCheckOutcome(fake, kiosk, visit, {result: 'denied', reason});
   });
 
   fake.addRoute('POST /gate/check', 'kiosk', async ({kiosk, body}) => {
     const {qrPayload, ...reading} = validateInput(gateCheckSchema, body);
     const {visit, reason} = inspectCard(fake, kiosk, qrPayload);
-    if (reason) return concludeCheck(fake, kiosk, visit, {...reading, result: 'denied', reason});
+    if (reason)
+      return recordCheckOutcome(fake, kiosk, visit, {...reading, result: 'denied', reason});
 
     const subject = {personId: visit.visitorId, orgId: kiosk.orgId};
     const {outcome, error} = await checkFace(fake, {
@@ -98,7 +99,7 @@ export function registerGateRoutes(fake) {
     if (outcome === 'poor_quality') throw error;
     const {tempLimitC} = getRecord(state.organisations, {id: kiosk.orgId});
     const decision = decideEntry({...reading, faceOutcome: outcome, tempLimitC});
-    return concludeCheck(fake, kiosk, visit, {...reading, ...decision});
+    return recordCheckOutcome(fake, kiosk, visit, {...reading, ...decision});
   });
 
   fake.addRoute('POST /visits/:id/manual-check-in', 'admin', ({actor, params, body}) => {

@@ -14,6 +14,7 @@ import {
 } from '@portico/domain/leave';
 import {validateInput} from '@portico/domain/validation';
 import {getApprovalProgress, startApproval, withdrawApproval} from './approvalFlow.js';
+import {getUtcDate} from './attendanceRecords.js';
 import {registerLeavePolicyRoutes} from './leavePolicyRoutes.js';
 import {
   describeLeaveRequest,
@@ -26,7 +27,7 @@ import {
 } from './leaveRecords.js';
 import {buildSinglePage, filterRecords, getRecord} from './records.js';
 
-const getToday = ({clock}) => clock.now().toISOString().slice(0, 10);
+const getToday = ({clock}) => getUtcDate(clock.now());
 const getSubjectKey = request => ({subject: 'leave', subjectId: request.id});
 
 export function listApprovedLeaveDays(fake, personId) {

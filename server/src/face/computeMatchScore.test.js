@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createEmbedding} from '../../../test/faces/faceMeasurements.js';
 import {computeCaptureMatchScore, computeMatchScore, MATCH_THRESHOLD} from './computeMatchScore.js';
 
@@ -9,7 +9,7 @@ describe.each([
 ])('%s', (_name, computeScore, thresholdCosine) => {
   const scoreCosine = cosine => computeScore(createEmbedding(1), createEmbedding(cosine));
 
-  it.each([
+  test.each([
     [-1, 0],
     [0, 0],
     [thresholdCosine, MATCH_THRESHOLD],
@@ -18,7 +18,7 @@ describe.each([
     expect(scoreCosine(cosine)).toBeCloseTo(expectedScore, 5);
   });
 
-  it('increases with a positive cosine', () => {
+  test('increases with a positive cosine', () => {
     fc.assert(
       fc.property(fc.integer({min: 0, max: 999}), thousandths => {
         expect(scoreCosine((thousandths + 1) / 1000)).toBeGreaterThan(

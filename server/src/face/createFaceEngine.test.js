@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {createFaceFrames, FRAME_HEIGHT, FRAME_WIDTH} from '../../../test/faces/createFaceFrames.js';
 import {
   computeMatchScore,
@@ -53,11 +53,11 @@ function createMoireOverlay() {
 }
 
 describe('enrolFace', () => {
-  it('returns a template that names its model', () => {
+  test('returns a template that names its model', () => {
     expect(readTemplateModelId(enrolment.template)).toBe(FACE_MODEL_ID);
   });
 
-  it('returns a square JPEG portrait', async () => {
+  test('returns a square JPEG portrait', async () => {
     expect(await sharp(enrolment.portrait).metadata()).toMatchObject({
       format: 'jpeg',
       width: 320,
@@ -65,29 +65,29 @@ describe('enrolFace', () => {
     });
   });
 
-  it('returns a portrait of the enrolled person', async () => {
+  test('returns a portrait of the enrolled person', async () => {
     const embedding = await faceEngine.extractEmbedding(enrolment.portrait);
 
     expect(computeMatchScore(embedding, enrolment.template)).toBeGreaterThan(0.9);
   });
 
-  it('accepts a single frame', async () => {
+  test('accepts a single frame', async () => {
     expect(await faceEngine.enrolFace({frames: [bobFrames[0]]})).toMatchObject({liveness: 'live'});
   });
 
-  it('returns no template or portrait for a refused capture', async () => {
+  test('returns no template or portrait for a refused capture', async () => {
     const result = await faceEngine.enrolFace({frames: await createFaceFrames('profile')});
 
     expect(result).toMatchObject({qualityIssue: 'turned_away', template: null, portrait: null});
   });
 
-  it.each([0, 4])('rejects %i frames', async frameCount => {
+  test.each([0, 4])('rejects %i frames', async frameCount => {
     const frames = Array(frameCount).fill(aliceFrames[0]);
 
     await expect(faceEngine.enrolFace({frames})).rejects.toThrow('frames must hold 1 to 3 images');
   });
 
-  it('rejects an unknown cameraType', async () => {
+  test('rejects an unknown cameraType', async () => {
     await expect(faceEngine.enrolFace({frames: aliceFrames, cameraType: 'cctv'})).rejects.toThrow(
       'received cctv',
     );
@@ -95,19 +95,19 @@ describe('enrolFace', () => {
 });
 
 describe('verifyFace', () => {
-  it('matches another photo of the enrolled person', async () => {
+  test('matches another photo of the enrolled person', async () => {
     const {matchScore} = await verifyAsAlice(await createFaceFrames('aliceAgain'));
 
     expect(matchScore).toBeGreaterThanOrEqual(MATCH_THRESHOLD);
   });
 
-  it.each(['bob', 'carol'])('does not match %s', async faceName => {
+  test.each(['bob', 'carol'])('does not match %s', async faceName => {
     const {matchScore} = await verifyAsAlice(await createFaceFrames(faceName));
 
     expect(matchScore).toBeLessThan(MATCH_THRESHOLD);
   });
 
-  it('scores a phone enrolment more leniently on a webcam once an admin approves it', async () => {
+  test('scores a phone enrolment more leniently on a webcam once an admin approves it', async () => {
     const declared = await verifyAsAlice(aliceFrames, {cameraType: 'webcam'});
     const approved = await verifyAsAlice(aliceFrames, {
       cameraType: 'webcam',
@@ -117,7 +117,7 @@ describe('verifyFace', () => {
     expect(approved.livenessScore).toBeGreaterThan(declared.livenessScore);
   });
 
-  it('calls frames with screen moire a spoof', async () => {
+  test('calls frames with screen moire a spoof', async () => {
     const frames = await editAliceFrames(image => image.composite([createMoireOverlay()]));
 
     expect(await verifyAsAlice(frames)).toMatchObject({
@@ -126,19 +126,19 @@ describe('verifyFace', () => {
     });
   });
 
-  it('calls three copies of one image a spoof', async () => {
+  test('calls three copies of one image a spoof', async () => {
     const result = await verifyAsAlice(Array(3).fill(aliceFrames[0]));
 
     expect(result).toMatchObject({liveness: 'spoof', spoofReason: 'identical_frames'});
   });
 
-  it.each([0, 1, 2])('calls a capture with another person in frame %i a spoof', async index => {
+  test.each([0, 1, 2])('calls a capture with another person in frame %i a spoof', async index => {
     const result = await verifyAsAlice(aliceFrames.with(index, bobFrames[0]));
 
     expect(result).toMatchObject({liveness: 'spoof', spoofReason: 'different_people'});
   });
 
-  it('rejects with INVALID_IMAGE when one frame is truncated', async () => {
+  test('rejects with INVALID_IMAGE when one frame is truncated', async () => {
     const frames = aliceFrames.with(2, aliceFrames[2].subarray(0, 5000));
 
     await expect(verifyAsAlice(frames)).rejects.toMatchObject({
@@ -147,7 +147,7 @@ describe('verifyFace', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['EXIF-rotated', image => image.rotate(270).withMetadata({orientation: 6})],
     ['12-megapixel', image => image.resize(3000, 4000)],
     ['WebP', image => image.webp({quality: 95})],
@@ -157,7 +157,7 @@ describe('verifyFace', () => {
     expect(result).toMatchObject({liveness: 'live', matchScore: expect.closeTo(1, 1)});
   });
 
-  it.each([
+  test.each([
     ['PNG', image => image.png()],
     ['mirrored', image => image.flop().png()],
   ])('gives %s frames exactly the livenessScore of plain ones', async (_name, editImage) => {
@@ -168,7 +168,7 @@ describe('verifyFace', () => {
 });
 
 describe('quality gate', () => {
-  it.each([
+  test.each([
     ['no_face', image => image.linear(0, 128)],
     ['too_far', image => image.resize(96).extend({left: 192, right: 192, top: 256, bottom: 256})],
     ['too_near', image => image.extract({left: 100, top: 160, width: 280, height: 310})],
@@ -182,13 +182,13 @@ describe('quality gate', () => {
     expect(result).toMatchObject({liveness: 'poor_quality', qualityIssue});
   });
 
-  it('reports several_faces for a second face of similar size', async () => {
+  test('reports several_faces for a second face of similar size', async () => {
     const {qualityIssue} = await verifyAsAlice(await createGroupFrames(FRAME_HEIGHT));
 
     expect(qualityIssue).toBe('several_faces');
   });
 
-  it('ignores a small face in the background', async () => {
+  test('ignores a small face in the background', async () => {
     const frames = await createGroupFrames(FRAME_HEIGHT / 2);
 
     const {liveness} = await verifyAsAlice(frames, {cameraType: 'webcam', isCameraApproved: true});
@@ -198,19 +198,19 @@ describe('quality gate', () => {
 });
 
 describe('frameFingerprints', () => {
-  it('survive appended bytes', async () => {
+  test('survive appended bytes', async () => {
     const frames = aliceFrames.map(frame => Buffer.concat([frame, Buffer.from('padding')]));
 
     expect((await verifyAsAlice(frames)).frameFingerprints).toEqual(enrolment.frameFingerprints);
   });
 
-  it('survive a lossless conversion with new metadata', async () => {
+  test('survive a lossless conversion with new metadata', async () => {
     const frames = await editAliceFrames(image => image.png().withExif({IFD0: {Make: 'Other'}}));
 
     expect((await verifyAsAlice(frames)).frameFingerprints).toEqual(enrolment.frameFingerprints);
   });
 
-  it('differ between frames that differ in a few pixels', async () => {
+  test('differ between frames that differ in a few pixels', async () => {
     const {frameFingerprints} = await verifyAsAlice(await createFaceFrames('alice'));
 
     expect(enrolment.frameFingerprints).not.toContainEqual(frameFingerprints[0]);
@@ -218,7 +218,7 @@ describe('frameFingerprints', () => {
 });
 
 describe('extractEmbedding', () => {
-  it('selects the face nearest the centre by default', async () => {
+  test('selects the face nearest the centre by default', async () => {
     const [photo] = await createGroupFrames(940);
 
     const embedding = await faceEngine.extractEmbedding(photo);
@@ -226,7 +226,7 @@ describe('extractEmbedding', () => {
     expect(computeMatchScore(embedding, enrolment.template)).toBeGreaterThan(MATCH_THRESHOLD);
   });
 
-  it('selects the largest face on request', async () => {
+  test('selects the largest face on request', async () => {
     const [photo] = await createGroupFrames(940);
     const bobEmbedding = await faceEngine.extractEmbedding(bobFrames[0]);
 
@@ -235,7 +235,7 @@ describe('extractEmbedding', () => {
     expect(computeMatchScore(embedding, bobEmbedding)).toBeGreaterThan(MATCH_THRESHOLD);
   });
 
-  it.each([
+  test.each([
     [1, 1],
     [5000, 1],
     [640, 480],

@@ -1,4 +1,4 @@
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {createFaceWorkerPool} from './createFaceWorkerPool.js';
 
 const FAULTY_WORKER_URL = new URL('../../../test/faces/faultyFaceWorker.js', import.meta.url);
@@ -17,7 +17,7 @@ function fillQueue(pool) {
   return Promise.all([pool.runTask('echo', 'first'), pool.runTask('echo', 'second')]);
 }
 
-it('rejects with SERVER_BUSY before any queued task finishes when the queue is full', async () => {
+test('rejects with SERVER_BUSY before any queued task finishes when the queue is full', async () => {
   const pool = await createPool();
 
   const firstSettled = Promise.race([fillQueue(pool), pool.runTask('echo', 'third')]);
@@ -28,14 +28,14 @@ it('rejects with SERVER_BUSY before any queued task finishes when the queue is f
   });
 });
 
-it('accepts tasks again once the queue has drained', async () => {
+test('accepts tasks again once the queue has drained', async () => {
   const pool = await createPool();
   await fillQueue(pool);
 
   expect(await pool.runTask('echo', 'third')).toBe('third');
 });
 
-it('replaces a worker that exits, failing only its own task', async () => {
+test('replaces a worker that exits, failing only its own task', async () => {
   const pool = await createPool();
 
   const results = await Promise.allSettled([pool.runTask('exit'), pool.runTask('echo', 'queued')]);
@@ -43,7 +43,7 @@ it('replaces a worker that exits, failing only its own task', async () => {
   expect(results).toMatchObject([{status: 'rejected'}, {value: 'queued'}]);
 });
 
-it('finishes queued tasks on close', async () => {
+test('finishes queued tasks on close', async () => {
   const pool = await createPool();
   const outputs = fillQueue(pool);
 
@@ -52,19 +52,19 @@ it('finishes queued tasks on close', async () => {
   expect(await outputs).toEqual(['first', 'second']);
 });
 
-it('rejects with SERVER_BUSY after close', async () => {
+test('rejects with SERVER_BUSY after close', async () => {
   const pool = await createPool();
   await pool.close();
 
   await expect(pool.runTask('echo')).rejects.toMatchObject({code: 'SERVER_BUSY'});
 });
 
-it('fails to start when the worker cannot load', async () => {
+test('fails to start when the worker cannot load', async () => {
   const workerUrl = new URL('./missingWorker.js', import.meta.url);
 
   await expect(createFaceWorkerPool({workerCount: 1, workerUrl})).rejects.toThrow('missingWorker');
 });
 
-it('disables the telemetry of ONNX Runtime', () => {
+test('disables the telemetry of ONNX Runtime', () => {
   expect(process.env.ORT_DISABLE_TELEMETRY).toBe('1');
 });

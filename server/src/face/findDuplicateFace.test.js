@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {createEmbedding} from '../../../test/faces/faceMeasurements.js';
 import {findDuplicateFace} from './findDuplicateFace.js';
 import {encodeTemplate} from './template.js';
@@ -15,21 +15,21 @@ function createCandidate(cosine) {
 
 const {template} = createCandidate(1);
 
-it('returns the most similar of several duplicates', () => {
+test('returns the most similar of several duplicates', () => {
   const candidates = [0.1, 0.7, 0.9, 0.8].map(createCandidate);
 
   expect(findDuplicateFace(template, candidates).candidate).toBe(candidates[2]);
 });
 
-it('returns null for a candidate that would only just pass a check', () => {
+test('returns null for a candidate that would only just pass a check', () => {
   expect(findDuplicateFace(template, [createCandidate(0.58)])).toBeNull();
 });
 
-it('returns null without candidates', () => {
+test('returns null without candidates', () => {
   expect(findDuplicateFace(template, [])).toBeNull();
 });
 
-it('skips a template of another model', () => {
+test('skips a template of another model', () => {
   const candidate = createCandidate(1);
   candidate.template.write('other');
 

@@ -1,13 +1,13 @@
 import {CAMERA_TYPES} from '@portico/domain/face';
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {createEmbedding} from '../../../test/faces/faceMeasurements.js';
 import {computeCosine, EMBEDDING_LENGTH, normaliseEmbedding} from './embeddings.js';
 import {decodeTemplate, encodeTemplate, FACE_MODEL_ID} from './template.js';
 
 const ENROLMENT = {cameraType: 'phone', networkLogit: 8, embedding: createEmbedding(1)};
 
-it('preserves cameraType and networkLogit', () => {
+test('preserves cameraType and networkLogit', () => {
   fc.assert(
     fc.property(
       fc.record({
@@ -21,7 +21,7 @@ it('preserves cameraType and networkLogit', () => {
   );
 });
 
-it('preserves the direction of the embedding', () => {
+test('preserves the direction of the embedding', () => {
   const embeddingArbitrary = fc
     .int16Array({minLength: EMBEDDING_LENGTH, maxLength: EMBEDDING_LENGTH})
     .map(normaliseEmbedding);
@@ -35,20 +35,20 @@ it('preserves the direction of the embedding', () => {
   );
 });
 
-it('decodes a template that is a slice of a larger buffer', () => {
+test('decodes a template that is a slice of a larger buffer', () => {
   const template = encodeTemplate(ENROLMENT);
   const slice = Buffer.concat([Buffer.alloc(7, 1), template]).subarray(7);
 
   expect(decodeTemplate(slice)).toEqual(decodeTemplate(template));
 });
 
-it('refuses a template of another model', () => {
+test('refuses a template of another model', () => {
   const template = encodeTemplate(ENROLMENT);
   template.write('other');
 
   expect(() => decodeTemplate(template)).toThrow(FACE_MODEL_ID);
 });
 
-it('refuses a truncated template', () => {
+test('refuses a truncated template', () => {
   expect(() => decodeTemplate(encodeTemplate(ENROLMENT).subarray(0, 100))).toThrow('541-byte');
 });

@@ -42,6 +42,8 @@ import {webhooksFeature} from './webhooks/index.js';
  * - `onEmployeeJoined`, `onEmployeeUpdated`, `onEmployeeDeactivated(context, db, person)`.
  * - `onSiteArchived(context, db, site)`.
  * - `onFaceChanged(context, db, person)`: a face template was stored or deleted.
+ * - `onVisitorIdentityChanged(context, db, visitor)`: their ID was replaced or needs a new check.
+ * - `onGovIdReviewed(context, db, visitor)`: the caller's organisation decided on their ID.
  * - `onDeletionRequested(context, db, person)`.
  * - `exportPersonalData(context, db, person)`: returns sections for "Download my data".
  * - `erasePersonalData(context, db, person)`: removes what deleting the person's row would leave.

@@ -1,8 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import {createFieldError, DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment-timezone';
+import {LOCALES} from './locales.js';
 
-const LOCALES = {en: 'en-GB', es: 'es-ES'};
+export {addCalendarDays as addDays} from '@portico/domain/attendance';
 
 export function listTimeZones() {
   const regionalZones = moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code));
@@ -44,10 +45,6 @@ export function getStartOfDate(date, timeZone) {
   return moment.tz(date, DATE_FORMAT, timeZone).toDate();
 }
 
-export function addDays(date, dayCount) {
-  return moment.utc(date, DATE_FORMAT).add(dayCount, 'days').format(DATE_FORMAT);
-}
-
 /** Shifts an instant by a duration such as `{minutes: -30}`. */
 export function addDuration(instant, duration) {
   return moment.utc(instant).add(duration).toDate();
@@ -62,6 +59,19 @@ export function formatZonedTimestamp(instant, timeZone) {
 export function formatDateText(date, language) {
   const options = {weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC'};
   return new Date(date).toLocaleDateString(LOCALES[language], options);
+}
+
+/** A YYYY-MM-DD date for the audit log, which is read in later years too: "1 Mar 2027". */
+export function formatFullDateText(date, language) {
+  return new Date(date).toLocaleDateString(LOCALES[language], {
+    dateStyle: 'medium',
+    timeZone: 'UTC',
+  });
+}
+
+export function formatDateRangeText({from, to}, language) {
+  const dates = from === to ? [from] : [from, to];
+  return dates.map(date => formatDateText(date, language)).join(' – ');
 }
 
 /** An instant's time of day for notification and email text: "15:30". */

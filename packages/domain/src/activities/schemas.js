@@ -2,7 +2,7 @@ import {object} from 'yup';
 import {locationSchema} from '../geofence/index.js';
 import {enumField, nameField, textField, timestampField} from '../validation/index.js';
 
-export const MAX_ACTIVITY_TITLE_LENGTH = 80;
+const MAX_ACTIVITY_TITLE_LENGTH = 80;
 export const MAX_ACTIVITY_NOTE_LENGTH = 500;
 export const ACTIVITY_PHOTO_SIDE_PIXELS = 1280;
 

@@ -7,7 +7,7 @@ const pointArbitrary = fc.record({
   lng: fc.double({min: -180, max: 180, noNaN: true}),
 });
 const SITE = {name: 'North Office', lat: 0, lng: 0, radiusM: 200};
-const withCode = code => expect.objectContaining({code});
+const matchErrorCode = code => expect.objectContaining({code});
 
 describe('computeDistanceM', () => {
   test('returns 111.195 km for one degree of latitude', () => {
@@ -52,7 +52,7 @@ describe('resolveSite', () => {
 
   test('throws OUTSIDE_GEOFENCE when there is no site', () => {
     expect(() => resolveSite([], {lat: 0, lng: 0, accuracyM: 10})).toThrow(
-      withCode('OUTSIDE_GEOFENCE'),
+      matchErrorCode('OUTSIDE_GEOFENCE'),
     );
   });
 });

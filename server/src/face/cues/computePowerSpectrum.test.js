@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {computePowerSpectrum} from './computePowerSpectrum.js';
 
 const SIDE = 16;
@@ -15,7 +15,7 @@ function computePowerByDefinition(values, frequencyX, frequencyY) {
   return real ** 2 + imaginary ** 2;
 }
 
-it('agrees with the definition of the discrete Fourier transform', () => {
+test('agrees with the definition of the discrete Fourier transform', () => {
   const valuesArbitrary = fc.int8Array({minLength: SIDE ** 2, maxLength: SIDE ** 2});
 
   fc.assert(

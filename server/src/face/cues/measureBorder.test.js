@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   createGreyImage,
   createNoise,
@@ -11,14 +11,14 @@ function measureScene(computeLuma) {
   return measureBorder([{image: createGreyImage(computeLuma), box: FACE_BOX}]);
 }
 
-it('is near 1 for a screen that encloses the face', () => {
+test('is near 1 for a screen that encloses the face', () => {
   expect(measureScene((x, y) => (isInFaceBox(x, y, 110) ? 200 : 40))).toBeGreaterThan(0.9);
 });
 
-it('counts one door post as one side of four', () => {
+test('counts one door post as one side of four', () => {
   expect(measureScene(x => (x < 150 ? 40 : 200))).toBe(0.25);
 });
 
-it('stays low for a textured background', () => {
+test('stays low for a textured background', () => {
   expect(measureScene(createNoise('foliage', 4))).toBeLessThan(0.4);
 });

@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   createGreyImage,
   createNoise,
@@ -23,26 +23,26 @@ function measurePattern(drawPattern, skinLuma = 120) {
   return measureMoire(views);
 }
 
-it('stays low for sensor noise', () => {
+test('stays low for sensor noise', () => {
   expect(measurePattern(() => 0)).toBeLessThan(MAX_SKIN_LEVEL);
 });
 
-it('finds faint stripes on the face', () => {
+test('finds faint stripes on the face', () => {
   expect(measurePattern(drawStripes)).toBeGreaterThan(MIN_SCREEN_LEVEL);
 });
 
-it('ignores stripes behind the face', () => {
+test('ignores stripes behind the face', () => {
   expect(measurePattern((x, y) => (isInFaceBox(x, y) ? 0 : drawStripes(x, y)))).toBeLessThan(
     MAX_SKIN_LEVEL,
   );
 });
 
-it('ignores the grid of JPEG blocks', () => {
+test('ignores the grid of JPEG blocks', () => {
   expect(measurePattern((x, y) => (x % 8 === 0 || y % 8 === 0 ? 2 : 0))).toBeLessThan(
     MAX_SKIN_LEVEL,
   );
 });
 
-it('measures dark and light skin alike', () => {
+test('measures dark and light skin alike', () => {
   expect(measurePattern(drawStripes, 30)).toBeCloseTo(measurePattern(drawStripes, 220));
 });

@@ -1,4 +1,4 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {
   createGreyImage,
   createNoise,
@@ -22,18 +22,18 @@ function measureMovingRegion(marginPx, shifts = [0, 6, 12]) {
   return measureSharedMotion(views);
 }
 
-it('stays low when the head moves alone', () => {
+test('stays low when the head moves alone', () => {
   expect(measureMovingRegion(0)).toBeLessThan(0.05);
 });
 
-it('rises when a held photo carries its background along', () => {
+test('rises when a held photo carries its background along', () => {
   expect(measureMovingRegion(110)).toBeGreaterThan(0.3);
 });
 
-it('stays low when the whole camera moves', () => {
+test('stays low when the whole camera moves', () => {
   expect(measureMovingRegion(Infinity)).toBeLessThan(0.1);
 });
 
-it('is 0 for a single frame', () => {
+test('is 0 for a single frame', () => {
   expect(measureMovingRegion(110, [0])).toBe(0);
 });

@@ -1,7 +1,7 @@
 import {computeMean} from '../arithmetic.js';
 import {averageEmbeddings, computeCosine} from '../embeddings.js';
 import {computeLivenessLogit} from './computeLivenessLogit.js';
-import {explainMissingFace, findQualityIssue} from './findQualityIssue.js';
+import {getMissingFaceIssue, findQualityIssue} from './findQualityIssue.js';
 
 // Between these cosines of two frames, a movement or a hand is as likely as a second person.
 const SAME_PERSON_COSINE = 0.4;
@@ -57,7 +57,7 @@ function decideVerdict({faces, fingerprints}, livenessLogit, policy) {
 export function assessCapture(measurement, policy) {
   const {faces, exposure} = measurement;
   if (!faces) {
-    const verdict = {...createRetryVerdict(explainMissingFace(exposure)), livenessScore: null};
+    const verdict = {...createRetryVerdict(getMissingFaceIssue(exposure)), livenessScore: null};
     return {verdict, embedding: null, networkLogit: null};
   }
   const livenessLogit = computeLivenessLogit(measurement, policy.cueWeights);

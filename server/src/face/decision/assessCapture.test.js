@@ -1,6 +1,6 @@
 import {CAMERA_TYPES} from '@portico/domain/face';
 import fc from 'fast-check';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createFace, createMeasurement} from '../../../../test/faces/faceMeasurements.js';
 import {assessCapture} from './assessCapture.js';
 import {LIVENESS_SETTINGS} from './livenessSettings.js';
@@ -19,7 +19,7 @@ function decideWithThirdFace(faceFields, cameraType) {
 }
 
 describe('liveness', () => {
-  it.each([
+  test.each([
     ['phone', 3, {liveness: 'live'}],
     ['phone', 2.9, UNCERTAIN_VERDICT],
     ['phone', -1, UNCERTAIN_VERDICT],
@@ -31,7 +31,7 @@ describe('liveness', () => {
     expect(decideCapture({networkLogit}, cameraType)).toMatchObject(expectedVerdict);
   });
 
-  it('is live exactly when livenessScore is at least 0.5', () => {
+  test('is live exactly when livenessScore is at least 0.5', () => {
     fc.assert(
       fc.property(logitArbitrary, cameraTypeArbitrary, (networkLogit, cameraType) => {
         const {liveness, livenessScore} = decideCapture({networkLogit}, cameraType);
@@ -41,7 +41,7 @@ describe('liveness', () => {
     );
   });
 
-  it.each(CAMERA_TYPES)(
+  test.each(CAMERA_TYPES)(
     'does not let two live frames outvote a spoof frame on a %s',
     cameraType => {
       const networkLogit = LIVENESS_SETTINGS[cameraType].spoofThreshold - 0.1;
@@ -50,7 +50,7 @@ describe('liveness', () => {
     },
   );
 
-  it('never raises livenessScore for a cue', () => {
+  test('never raises livenessScore for a cue', () => {
     const cueArbitrary = fc.double({min: 0, max: 5, noNaN: true});
     const cuesArbitrary = fc.record({
       moire: cueArbitrary,
@@ -67,39 +67,39 @@ describe('liveness', () => {
     );
   });
 
-  it('calls shared motion a spoof on a webcam', () => {
+  test('calls shared motion a spoof on a webcam', () => {
     expect(decideCapture({networkLogit: 0, sharedMotion: 0.8}, 'webcam').liveness).toBe('spoof');
   });
 
-  it('ignores shared motion on a phone', () => {
+  test('ignores shared motion on a phone', () => {
     expect(decideCapture({networkLogit: 3, sharedMotion: 0.8}).liveness).toBe('live');
   });
 });
 
 describe('identity across frames', () => {
-  it('calls a frame of a clearly different person a spoof', () => {
+  test('calls a frame of a clearly different person a spoof', () => {
     expect(decideWithThirdFace({cosine: 0.2}).spoofReason).toBe('different_people');
   });
 
-  it('is uncertain about a frame that only resembles the others', () => {
+  test('is uncertain about a frame that only resembles the others', () => {
     expect(decideWithThirdFace({cosine: 0.35})).toMatchObject(UNCERTAIN_VERDICT);
   });
 
-  it('is uncertain when the differing frame is of poor quality', () => {
+  test('is uncertain when the differing frame is of poor quality', () => {
     expect(decideWithThirdFace({cosine: 0.2, yawRatio: 0.8})).toMatchObject(UNCERTAIN_VERDICT);
   });
 
-  it('accepts a frame that a slow camera delivered twice', () => {
+  test('accepts a frame that a slow camera delivered twice', () => {
     expect(decideCapture({fingerprints: ['first', 'first', 'second']}).liveness).toBe('live');
   });
 });
 
 describe('quality', () => {
-  it('tolerates one blurred frame', () => {
+  test('tolerates one blurred frame', () => {
     expect(decideWithThirdFace({sharpness: 0.01}).liveness).toBe('live');
   });
 
-  it('reports the issue of two poor frames instead of a spoof', () => {
+  test('reports the issue of two poor frames instead of a spoof', () => {
     const darkFace = createFace({highlightLuma: 20, networkLogit: -10});
 
     expect(decideCapture({faces: [darkFace, darkFace, createFace()]}).qualityIssue).toBe(

@@ -28,7 +28,7 @@ export function findQualityIssue(faces, minFrameCount) {
 }
 
 /** Poor exposure hides a face from the detector, and is then the more useful reason to give. */
-export function explainMissingFace(exposure) {
+export function getMissingFaceIssue(exposure) {
   if (isTooDark(exposure)) {
     return 'too_dark';
   }

@@ -1,12 +1,12 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {createFace} from '../../../../test/faces/faceMeasurements.js';
-import {explainMissingFace, findQualityIssue} from './findQualityIssue.js';
+import {getMissingFaceIssue, findQualityIssue} from './findQualityIssue.js';
 
 function findIssue(quality) {
   return findQualityIssue([createFace(quality)], 1);
 }
 
-it.each([
+test.each([
   ['several_faces', 'secondFaceRatio', 0.6, 0.61],
   ['too_far', 'faceHeightPx', 90, 89],
   ['too_near', 'faceSizeRatio', 0.9, 0.91],
@@ -21,18 +21,18 @@ it.each([
   expect(findIssue({[field]: valuePastLimit})).toBe(issue);
 });
 
-it('accepts a dark face that has highlights', () => {
+test('accepts a dark face that has highlights', () => {
   expect(findIssue({medianLuma: 20, highlightLuma: 55})).toBeNull();
 });
 
-it('requires more sharpness of a large face', () => {
+test('requires more sharpness of a large face', () => {
   expect(findIssue({sharpness: 0.03, faceHeightPx: 400})).toBe('blurred');
 });
 
-it.each([
+test.each([
   [10, 'too_dark'],
   [128, 'no_face'],
   [255, 'too_bright'],
 ])('explains a missing face at luma %i as %s', (luma, issue) => {
-  expect(explainMissingFace({highlightLuma: luma, medianLuma: luma})).toBe(issue);
+  expect(getMissingFaceIssue({highlightLuma: luma, medianLuma: luma})).toBe(issue);
 });

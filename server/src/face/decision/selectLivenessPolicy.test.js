@@ -1,14 +1,14 @@
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {LIVENESS_SETTINGS} from './livenessSettings.js';
 import {selectLivenessPolicy} from './selectLivenessPolicy.js';
 
 const {phone, webcam} = LIVENESS_SETTINGS;
 
-it('applies the declared webcam while enrolling', () => {
+test('applies the declared webcam while enrolling', () => {
   expect(selectLivenessPolicy({cameraType: 'webcam'})).toEqual(webcam);
 });
 
-it.each([
+test.each([
   [-4, webcam.liveThreshold],
   [3, webcam.liveThreshold],
   [6, -1],
@@ -23,12 +23,12 @@ it.each([
   },
 );
 
-it('ignores the enrolment on an approved webcam', () => {
+test('ignores the enrolment on an approved webcam', () => {
   const camera = {cameraType: 'webcam', enrolment: {networkLogit: 10}, isCameraApproved: true};
 
   expect(selectLivenessPolicy(camera)).toEqual(webcam);
 });
 
-it('keeps a phone strict for a person enrolled with a low logit', () => {
+test('keeps a phone strict for a person enrolled with a low logit', () => {
   expect(selectLivenessPolicy({cameraType: 'phone', enrolment: {networkLogit: -4}})).toEqual(phone);
 });

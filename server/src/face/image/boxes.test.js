@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {computeIntersectionOverUnion, fitSquare} from './boxes.js';
 
-it('fits a square inside the image for any box', () => {
+test('fits a square inside the image for any box', () => {
   const length = fc.integer({min: 1, max: 1000});
   const position = fc.integer({min: -500, max: 1500});
   const boxArbitrary = fc.record({left: position, top: position, width: length, height: length});
@@ -22,7 +22,7 @@ it('fits a square inside the image for any box', () => {
   );
 });
 
-it.each([
+test.each([
   [0, 1],
   [5, 1 / 7],
   [20, 0],

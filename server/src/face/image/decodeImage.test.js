@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {decodeImage} from './decodeImage.js';
 
 const MAX_SIDE = 640;
@@ -10,7 +10,7 @@ function createImage(width = 40, height = 20) {
   return sharp({create: {width, height, channels: 3, background: 'white'}});
 }
 
-it.each([
+test.each([
   ['greyscale JPEG', image => image.toColourspace('b-w').jpeg()],
   ['CMYK JPEG', image => image.toColourspace('cmyk').jpeg()],
   ['16-bit PNG', image => image.toColourspace('rgb16').png()],
@@ -21,25 +21,25 @@ it.each([
   expect(pixels).toHaveLength(3 * 40 * 20);
 });
 
-it('applies the EXIF orientation', async () => {
+test('applies the EXIF orientation', async () => {
   const bytes = await createImage().withMetadata({orientation: 6}).jpeg().toBuffer();
 
   expect(await decodeImage(bytes, MAX_SIDE)).toMatchObject({width: 20, height: 40});
 });
 
-it('shrinks the longer side to maxSide', async () => {
+test('shrinks the longer side to maxSide', async () => {
   const bytes = await createImage(1280, 720).jpeg().toBuffer();
 
   expect(await decodeImage(bytes, MAX_SIDE)).toMatchObject({width: 640, height: 360});
 });
 
-it('rejects with IMAGE_TOO_LARGE from the header, without decoding the pixels', async () => {
+test('rejects with IMAGE_TOO_LARGE from the header, without decoding the pixels', async () => {
   const header = (await createImage(5001, 5000).jpeg().toBuffer()).subarray(0, 2000);
 
   await expect(decodeImage(header, MAX_SIDE)).rejects.toMatchObject({code: 'IMAGE_TOO_LARGE'});
 });
 
-it.each([
+test.each([
   ['empty input', () => Buffer.alloc(0)],
   ['SVG', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
   ['GIF', () => createImage().gif().toBuffer()],
@@ -50,7 +50,7 @@ it.each([
   });
 });
 
-it.each(FORMATS)(
+test.each(FORMATS)(
   'rejects any %s cut short by a quarter or more with INVALID_IMAGE',
   async format => {
     const bytes = await createImage(200, 200).toFormat(format).toBuffer();

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {fitSimilarityTransform} from './fitSimilarityTransform.js';
 
 const POINTS = [
@@ -8,7 +8,7 @@ const POINTS = [
   {x: 56, y: 72},
 ];
 
-it('recovers any rotation, scale and shift', () => {
+test('recovers any rotation, scale and shift', () => {
   const value = fc.integer({min: -500, max: 500});
 
   fc.assert(

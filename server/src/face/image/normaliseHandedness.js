@@ -10,7 +10,7 @@ function isBrighterOnRight({pixels, width, height}) {
   return difference > 0;
 }
 
-export function mirrorImage({pixels, width, height}) {
+function mirrorImage({pixels, width, height}) {
   const mirroredPixels = Buffer.alloc(pixels.length);
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {

@@ -1,5 +1,5 @@
 import '../disableOnnxTelemetry.js';
-import {expect, it} from 'vitest';
+import {expect, test} from 'vitest';
 import {createModel, readModelFile} from './loadModels.js';
 import {optimiseModel} from './optimiseModel.js';
 
@@ -9,7 +9,7 @@ async function runModel(modelBytes, input) {
   return [...output.data];
 }
 
-it.each([
+test.each([
   {fileName: 'fr_feature.onnx', side: 112, maxValue: 1},
   {fileName: 'fr_liveness.onnx', side: 128, maxValue: 255},
 ])('preserves the output of $fileName', async ({fileName, side, maxValue}) => {

@@ -1,7 +1,7 @@
 import {assertFound} from '../../platform/database/assertFound.js';
 import {createToken, hashToken, TOKEN_PREFIXES} from '../../platform/tokens.js';
 import {recordAuditEvent} from '../audit/service.js';
-import {describeApiKeyCreated, describeApiKeyRevoked} from './auditEvents.js';
+import {buildApiKeyCreatedEvent, buildApiKeyRevokedEvent} from './auditEvents.js';
 import {deleteApiKey, insertApiKey, recordApiKeyUse, selectApiKeyPage} from './queries.js';
 
 const TOKEN_SUFFIX_LENGTH = 4;
@@ -23,7 +23,7 @@ export function createApiKey(context, {name, scopes}) {
       language: context.actor.language,
       createdAt: context.clock.now(),
     });
-    await recordAuditEvent(context, db, describeApiKeyCreated(apiKey));
+    await recordAuditEvent(context, db, buildApiKeyCreatedEvent(apiKey));
     return {...apiKey, token};
   });
 }
@@ -31,7 +31,7 @@ export function createApiKey(context, {name, scopes}) {
 export function revokeApiKey(context, apiKeyId) {
   return context.transact(async db => {
     const apiKey = assertFound(await deleteApiKey(db, context.actor.orgId, apiKeyId), 'API key');
-    await recordAuditEvent(context, db, describeApiKeyRevoked(apiKey));
+    await recordAuditEvent(context, db, buildApiKeyRevokedEvent(apiKey));
   });
 }
 

@@ -14,6 +14,7 @@ import {
   setApprovalChain,
 } from '../../../../test/factories/approvals.js';
 import {createLeaveRequest, createTeam, getLeaveRequest} from '../../../../test/factories/leave.js';
+import {deleteEmployee} from '../../../../test/factories/privacy.js';
 import {getErrorOutcome, unwrapBody} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 
@@ -29,11 +30,6 @@ function createSecondAdmin(organisation) {
     name: 'Tomás Alvarez',
     roles: ['employee', 'admin'],
   });
-}
-
-async function deletePerson({admin}, person) {
-  const {id} = await unwrapBody(person.api.post('/me/deletion-request'));
-  await unwrapBody(admin.api.post(`/deletion-requests/${id}/confirm`));
 }
 
 describe('at submission', () => {
@@ -182,7 +178,7 @@ describe('when an approver becomes ineligible', () => {
     const {organisation, manager, employee} = await createTeam(server);
     const request = await createLeaveRequest(employee);
 
-    await deletePerson(organisation, manager);
+    await deleteEmployee(organisation.admin, manager);
 
     expect(await listAssigneeNames(employee, request)).toEqual(['Meera Nair']);
   });
@@ -192,7 +188,7 @@ describe('when an approver becomes ineligible', () => {
     const request = await createLeaveRequest(employee);
     await rejectRequest(manager, 'leave', request.id);
 
-    await deletePerson(organisation, manager);
+    await deleteEmployee(organisation.admin, manager);
 
     const {progress} = await getLeaveRequest(employee, request.id);
     expect(progress.steps).toMatchObject([{status: 'rejected', approverName: null, comment: null}]);

@@ -3,7 +3,7 @@ import {findPendingStep, resolveAssignees, SUBJECT_TOPICS} from '@portico/domain
 import {notifyPeople} from '../notifications/service.js';
 import {listAdminIds} from '../people/queries.js';
 import {listEmployeesByIds} from './chainQueries.js';
-import {describeApprovalRequested} from './notifications.js';
+import {buildApprovalRequestedNotification} from './notifications.js';
 import * as queries from './queries.js';
 import {getSubjectSummary} from './subjects.js';
 
@@ -42,7 +42,7 @@ async function assignPendingStep(context, db, approval, {excludedPersonId} = {})
   });
   if (addedIds.length === 0) return;
   const summary = await getSubjectSummary(context, db, approval);
-  await notifyPeople(context, db, addedIds, describeApprovalRequested(approval, summary));
+  await notifyPeople(context, db, addedIds, buildApprovalRequestedNotification(approval, summary));
 }
 
 /** Makes `approval.level` the pending step. */

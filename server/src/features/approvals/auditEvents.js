@@ -8,7 +8,7 @@ const VERBS = {
   rejected: {en: 'Rejected', es: 'Rechazó'},
 };
 
-export function describeChainUpdated(subject, levelCount) {
+export function buildChainUpdatedEvent(subject, levelCount) {
   const isPlural = levelCount > 1;
   return {
     action: 'approval_chain.updated',
@@ -19,7 +19,11 @@ export function describeChainUpdated(subject, levelCount) {
   };
 }
 
-export function describeDecision({subject, requesterId}, {level, levelCount}, {decision, comment}) {
+export function buildDecisionEvent(
+  {subject, requesterId},
+  {level, levelCount},
+  {decision, comment},
+) {
   return {
     action: `${subject}.${decision}`,
     descriptions: {
@@ -31,7 +35,7 @@ export function describeDecision({subject, requesterId}, {level, levelCount}, {d
   };
 }
 
-export function describeExceptionUsed({requesterId}, approverId) {
+export function buildExceptionUsedEvent({requesterId}, approverId) {
   const ownRequestEvent = {
     action: 'approval.own_request_decided',
     descriptions: {

@@ -2,7 +2,7 @@ import {APPROVAL_SUBJECTS, getDefaultChainLevels, isApprover} from '@portico/dom
 import {ApiError} from '@portico/domain/errors';
 import {assertFound} from '../../platform/database/assertFound.js';
 import {recordAuditEvent} from '../audit/service.js';
-import {describeChainUpdated} from './auditEvents.js';
+import {buildChainUpdatedEvent} from './auditEvents.js';
 import {listChainLevels, listEmployeesByIds, replaceChain} from './chainQueries.js';
 
 async function describeChain(db, orgId, subject) {
@@ -43,7 +43,7 @@ export function editChain(context, subject, {levels}) {
   return context.transact(async db => {
     await assertApproversEligible(db, orgId, approverIds);
     await replaceChain(db, {orgId, subject, levels, editedAt: context.clock.now()});
-    await recordAuditEvent(context, db, describeChainUpdated(subject, levels.length));
+    await recordAuditEvent(context, db, buildChainUpdatedEvent(subject, levels.length));
     context.realtime.publishChange(db, {topics: ['ApprovalChains', 'Organisation'], orgId});
     return describeChain(db, orgId, subject);
   });

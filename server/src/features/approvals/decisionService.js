@@ -4,9 +4,9 @@ import {notifyPeople} from '../notifications/service.js';
 import {shareLockOrganisation} from '../organisations/shareLockOrganisation.js';
 import {lockPerson} from '../people/queries.js';
 import {openLevel, publishApprovalChange} from './assignmentService.js';
-import {describeDecision, describeExceptionUsed} from './auditEvents.js';
+import {buildDecisionEvent, buildExceptionUsedEvent} from './auditEvents.js';
 import {getLatestApproval} from './inboxService.js';
-import {describeRequestDecided} from './notifications.js';
+import {buildRequestDecidedNotification} from './notifications.js';
 import * as queries from './queries.js';
 import {getSubjectHandler, getSubjectSummary} from './subjects.js';
 
@@ -22,16 +22,16 @@ async function lockDecidableStep({actor}, db, approval, input) {
 
 async function recordDecision(context, db, {approval, step, decision}) {
   await queries.setStepDecision(db, step.id, {...decision, decidedAt: context.clock.now()});
-  await recordAuditEvent(context, db, describeDecision(approval, step, decision));
+  await recordAuditEvent(context, db, buildDecisionEvent(approval, step, decision));
   if (step.assignment === 'exception') {
-    await recordAuditEvent(context, db, describeExceptionUsed(approval, decision.approverId));
+    await recordAuditEvent(context, db, buildExceptionUsedEvent(approval, decision.approverId));
   }
 }
 
 async function notifyRequester(context, db, approval, decision) {
   if (approval.requesterId === decision.approverId) return;
   const summary = await getSubjectSummary(context, db, approval);
-  const notification = describeRequestDecided(approval, summary, decision);
+  const notification = buildRequestDecidedNotification(approval, summary, decision);
   await notifyPeople(context, db, [approval.requesterId], notification);
 }
 

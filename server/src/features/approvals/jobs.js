@@ -1,7 +1,7 @@
 import {APPROVAL_REMINDER_HOURS} from '@portico/domain/approvals';
 import {addDuration} from '../../platform/time.js';
 import {notifyPeople} from '../notifications/service.js';
-import {describeApprovalReminder} from './notifications.js';
+import {buildApprovalReminderNotification} from './notifications.js';
 import {claimOverdueApproval} from './queries.js';
 import {getSubjectSummary} from './subjects.js';
 
@@ -14,7 +14,12 @@ function sendNextReminder(context) {
     if (!approval) return false;
     const {assigneeIds} = approval;
     const summary = await getSubjectSummary(context, db, approval);
-    await notifyPeople(context, db, assigneeIds, describeApprovalReminder(approval, summary));
+    await notifyPeople(
+      context,
+      db,
+      assigneeIds,
+      buildApprovalReminderNotification(approval, summary),
+    );
     context.realtime.publishChange(db, {topics: ['Approvals'], personIds: assigneeIds});
     return true;
   });

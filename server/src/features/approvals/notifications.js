@@ -1,6 +1,7 @@
 import {APPROVAL_REMINDER_HOURS} from '@portico/domain/approvals';
+import {DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment-timezone';
-import {formatDateText} from '../../platform/time.js';
+import {formatDateRangeText, formatDateText} from '../../platform/time.js';
 
 const REQUEST_NAMES = {
   leave: {en: 'Leave request', es: 'Solicitud de permiso'},
@@ -17,21 +18,16 @@ const REQUESTER_TARGET_TYPES = {
   visit: 'visit',
 };
 
-export function formatDateRangeText({from, to}, language) {
-  const dates = from === to ? [from] : [from, to];
-  return dates.map(date => formatDateText(date, language)).join(' – ');
-}
-
 function formatPeriod(subject, summary, language) {
   if (subject === 'regularisation') return formatDateText(summary.date, language);
   if (subject === 'visit') {
     const start = moment.parseZone(summary.start);
-    return `${formatDateText(start.format('YYYY-MM-DD'), language)}, ${start.format('HH:mm')}`;
+    return `${formatDateText(start.format(DATE_FORMAT), language)}, ${start.format('HH:mm')}`;
   }
   return formatDateRangeText(summary, language);
 }
 
-function describeApproverNotification(kind, titles, approval, summary) {
+function buildApproverNotification(kind, titles, approval, summary) {
   const {subject, subjectId, requesterId, requesterName} = approval;
   const getText = language => ({
     title: titles[language],
@@ -46,22 +42,22 @@ function describeApproverNotification(kind, titles, approval, summary) {
   };
 }
 
-export function describeApprovalRequested(approval, summary) {
+export function buildApprovalRequestedNotification(approval, summary) {
   const {en, es} = REQUEST_NAMES[approval.subject];
   const titles = {en: `${en} to approve`, es: `${es} por aprobar`};
-  return describeApproverNotification('approval.requested', titles, approval, summary);
+  return buildApproverNotification('approval.requested', titles, approval, summary);
 }
 
-export function describeApprovalReminder(approval, summary) {
+export function buildApprovalReminderNotification(approval, summary) {
   const {en, es} = REQUEST_NAMES[approval.subject];
   const titles = {
     en: `${en} waiting for over ${APPROVAL_REMINDER_HOURS} hours`,
     es: `${es} pendiente desde hace más de ${APPROVAL_REMINDER_HOURS} horas`,
   };
-  return describeApproverNotification('approval.reminder', titles, approval, summary);
+  return buildApproverNotification('approval.reminder', titles, approval, summary);
 }
 
-export function describeRequestDecided(
+export function buildRequestDecidedNotification(
   {subject, subjectId},
   summary,
   {decision, comment, approverId},

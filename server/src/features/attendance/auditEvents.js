@@ -1,9 +1,9 @@
 import {formatDateText} from '../../platform/time.js';
-import {describeCorrectedTimes} from './describeCorrectedTimes.js';
+import {formatCorrectedTimes} from './formatCorrectedTimes.js';
 
-export function describeCorrectionEvent(correction) {
+export function buildCorrectionEvent(correction) {
   const {personId, date, reason} = correction;
-  const times = describeCorrectedTimes(correction);
+  const times = formatCorrectedTimes(correction);
   const year = date.slice(0, 4);
   return {
     action: 'attendance.corrected',

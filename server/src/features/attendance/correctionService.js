@@ -8,9 +8,9 @@ import {isLastAdmin} from '../employees/membership.js';
 import {notifyPeople} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {findSite, listActiveSites} from '../sites/queries.js';
-import {describeCorrectionEvent} from './auditEvents.js';
+import {buildCorrectionEvent} from './auditEvents.js';
 import {describeRecord} from './describeRecord.js';
-import {describeCorrectionNotice} from './notifications.js';
+import {buildCorrectionNotification} from './notifications.js';
 import {publishAttendanceChange} from './publishAttendanceChange.js';
 import {insertCorrection} from './queries/corrections.js';
 import {findAttendee} from './queries/employees.js';
@@ -96,9 +96,9 @@ export function correctAttendance(context, input) {
       authorId: actor.id,
       enteredAt: clock.now(),
     });
-    await recordAuditEvent(context, db, describeCorrectionEvent(input));
+    await recordAuditEvent(context, db, buildCorrectionEvent(input));
     if (personId !== actor.id) {
-      await notifyPeople(context, db, [personId], describeCorrectionNotice(actor, input));
+      await notifyPeople(context, db, [personId], buildCorrectionNotification(actor, input));
     }
     return describeRecord(await findRecord(db, personId, date), clock.now());
   });

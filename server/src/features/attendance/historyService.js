@@ -17,7 +17,7 @@ async function getVisibleEmployee({database, actor}, personId = actor.id) {
   return assertFound(isVisible ? employee : null, 'employee');
 }
 
-export async function getToday(context) {
+export async function getTodayAttendance(context) {
   const employee = await getVisibleEmployee(context);
   const now = context.clock.now();
   const today = getLocalDate(now, employee.timeZone);

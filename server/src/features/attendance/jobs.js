@@ -1,5 +1,5 @@
 import {notifyPeople} from '../notifications/service.js';
-import {describeMissingCheckOut} from './notifications.js';
+import {buildMissingCheckOutNotification} from './notifications.js';
 import {publishAttendanceChange} from './publishAttendanceChange.js';
 import {claimUnremindedRecords} from './queries/records.js';
 
@@ -10,7 +10,7 @@ function sendReminderBatch(context) {
   return context.transact(async db => {
     const records = await claimUnremindedRecords(db, context.clock.now(), REMINDER_BATCH_SIZE);
     for (const {orgId, personId, date} of records.filter(record => record.isActive)) {
-      await notifyPeople(context, db, [personId], describeMissingCheckOut(date));
+      await notifyPeople(context, db, [personId], buildMissingCheckOutNotification(date));
       publishAttendanceChange(context, db, {id: personId, orgId});
     }
     return records.length;

@@ -17,6 +17,7 @@ import {
   createFrames,
   FACE_RESULTS,
 } from '../../../../test/factories/face.js';
+import {failFaceChecks} from '../../../../test/factories/security.js';
 import {getErrorOutcome} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 import {connectTestSocket, waitForEvent} from '../../../../test/support/testSocket.js';
@@ -50,11 +51,6 @@ function synchroniseFaceChecks(count) {
     });
     return verifyFace(input);
   });
-}
-
-async function lockFace(employee) {
-  server.faceEngine.setResult(FACE_RESULTS.mismatch);
-  for (let attempt = 0; attempt < 5; attempt += 1) await markAttendance(employee);
 }
 
 describe('POST /attendance/mark', () => {
@@ -294,7 +290,7 @@ describe('POST /attendance/precheck', () => {
 
   test('returns 423 FACE_LOCKED after five failed marks', async () => {
     const {employee} = await setUpEmployee();
-    await lockFace(employee);
+    await failFaceChecks(server, employee, 5);
 
     expect(getErrorOutcome(await precheck(employee))).toEqual([423, 'FACE_LOCKED']);
   });

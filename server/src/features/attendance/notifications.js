@@ -1,9 +1,9 @@
 import {formatDateText} from '../../platform/time.js';
-import {describeCorrectedTimes} from './describeCorrectedTimes.js';
+import {formatCorrectedTimes} from './formatCorrectedTimes.js';
 
-export function describeCorrectionNotice(admin, correction) {
+export function buildCorrectionNotification(admin, correction) {
   const {date} = correction;
-  const times = describeCorrectedTimes(correction);
+  const times = formatCorrectedTimes(correction);
   return {
     kind: 'attendance_corrected',
     category: 'decisions',
@@ -22,7 +22,7 @@ export function describeCorrectionNotice(admin, correction) {
   };
 }
 
-export function describeMissingCheckOut(date) {
+export function buildMissingCheckOutNotification(date) {
   return {
     kind: 'check_out_missing',
     category: 'account',

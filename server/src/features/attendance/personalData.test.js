@@ -8,6 +8,7 @@ import {
   recordShift,
 } from '../../../../test/factories/attendance.js';
 import {createEnrolledEmployee} from '../../../../test/factories/face.js';
+import {deleteEmployee} from '../../../../test/factories/privacy.js';
 import {unwrapBody} from '../../../../test/support/apiClient.js';
 import {findTablesContaining} from '../../../../test/support/searchDatabase.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
@@ -25,11 +26,6 @@ async function setUpHistory({location = createLocation(), reason = 'Forgot my ph
   return {admin, employee};
 }
 
-async function deletePerson(admin, employee) {
-  const {id} = await unwrapBody(employee.api.post('/me/deletion-request'));
-  await unwrapBody(admin.api.post(`/deletion-requests/${id}/confirm`));
-}
-
 function getTotals(admin) {
   return unwrapBody(admin.api.get('/attendance/totals', {from: '2027-02-01', to: '2027-03-31'}));
 }
@@ -39,7 +35,7 @@ describe('deleting a person', () => {
     const {admin, employee} = await setUpHistory();
     const totalsBefore = await getTotals(admin);
 
-    await deletePerson(admin, employee);
+    await deleteEmployee(admin, employee);
 
     expect(await getTotals(admin)).toEqual({...totalsBefore, recordCount: 3, anonymisedCount: 3});
   });
@@ -48,7 +44,7 @@ describe('deleting a person', () => {
     const location = {...createLocation(), lat: 51.507654};
     const {admin, employee} = await setUpHistory({location});
 
-    await deletePerson(admin, employee);
+    await deleteEmployee(admin, employee);
 
     expect(await findTablesContaining(server.database, '51.507654')).toEqual([]);
   });
@@ -56,7 +52,7 @@ describe('deleting a person', () => {
   test('removes the reasons of their corrections', async () => {
     const {admin, employee} = await setUpHistory({reason: 'Physiotherapy appointment'});
 
-    await deletePerson(admin, employee);
+    await deleteEmployee(admin, employee);
 
     expect(await findTablesContaining(server.database, 'Physiotherapy')).toEqual([]);
   });

@@ -14,7 +14,7 @@ import {requireAdmin, requireEmployee} from '../../platform/http/guards.js';
 import {readBody, readParams, readQuery} from '../../platform/http/requestInput.js';
 import {acceptFrames} from '../faces/acceptFrames.js';
 import {correctAttendance} from './correctionService.js';
-import {getDay, getMonth, getToday} from './historyService.js';
+import {getDay, getMonth, getTodayAttendance} from './historyService.js';
 import {markAttendance, precheckMark} from './markService.js';
 import {getTotals, listDaySheet, listMonthSheet, listTeamDay} from './sheetService.js';
 
@@ -35,7 +35,7 @@ routes.post('/attendance/mark', requireEmployee, acceptFrames, async (request, r
 });
 
 routes.get('/attendance/today', requireEmployee, async (request, response) => {
-  response.json(await getToday(request.context));
+  response.json(await getTodayAttendance(request.context));
 });
 
 routes.get('/attendance/months/:month', requireEmployee, async (request, response) => {

@@ -1,6 +1,6 @@
 import {ApiError} from '@portico/domain/errors';
 
-// Header spellings after foldLabel, in order of preference.
+// Header spellings after normaliseLabel, in order of preference.
 const COLUMN_ALIASES = {
   email: ['workemail', 'email', 'emailaddress', 'emailid', 'mail', 'correo', 'correoelectronico'],
   name: ['fullname', 'employeename', 'name', 'nombrecompleto', 'nombreyapellidos'],
@@ -13,7 +13,7 @@ const COLUMN_ALIASES = {
 };
 
 /** Lower-case letters and digits without diacritics: "E-Mail " becomes "email". */
-export function foldLabel(label) {
+export function normaliseLabel(label) {
   return label
     .normalize('NFKD')
     .toLowerCase()
@@ -22,7 +22,7 @@ export function foldLabel(label) {
 
 /** Returns the index of each column (-1 if absent), or null if the cells are not a header. */
 export function findColumnIndexes(cells) {
-  const labels = cells.map(foldLabel);
+  const labels = cells.map(normaliseLabel);
   const indexes = {};
   for (const [column, aliases] of Object.entries(COLUMN_ALIASES)) {
     indexes[column] = labels.indexOf(aliases.find(alias => labels.includes(alias)));

@@ -1,7 +1,7 @@
 import {normaliseRoles} from '@portico/domain/accounts';
 import {MAX_EMPLOYEE_NUMBER_LENGTH} from '@portico/domain/organisations';
 import {isEmail, MAX_NAME_LENGTH} from '@portico/domain/validation';
-import {foldLabel} from './columns.js';
+import {normaliseLabel} from './columns.js';
 import {readEmployeeTable} from './readEmployeeTable.js';
 
 const ROLES_BY_LABEL = new Map([
@@ -26,7 +26,7 @@ function buildName({name, firstName, lastName}) {
 /** Returns null if any role is unknown. */
 function parseRoles(text) {
   const labels = text.split(/[\s,;|/+]+/).filter(Boolean);
-  const roles = labels.map(label => ROLES_BY_LABEL.get(foldLabel(label)));
+  const roles = labels.map(label => ROLES_BY_LABEL.get(normaliseLabel(label)));
   return roles.includes(undefined) ? null : normaliseRoles(roles);
 }
 
@@ -59,7 +59,7 @@ function parseRecord({line, fields, hasExtraFields}) {
   if (row.managerEmail === row.email) row.managerEmail = null;
   return {
     row,
-    isActive: !FALSE_LABELS.includes(foldLabel(fields.active)),
+    isActive: !FALSE_LABELS.includes(normaliseLabel(fields.active)),
     errorCode: hasExtraFields ? 'TOO_MANY_FIELDS' : findErrorCode(row),
   };
 }

@@ -8,7 +8,7 @@ const CLEAN_FILE = 'name,email\nTomás Álvarez,tomas@example.test\nLena Schmidt
 const parseText = text => parseEmployeeFile(Buffer.from(text));
 const listPeople = text =>
   parseText(text).map(({row, errorCode}) => errorCode ?? [row.name, row.email]);
-const withCode = code => expect.objectContaining({code});
+const matchErrorCode = code => expect.objectContaining({code});
 
 test.each([
   ['no change', CLEAN_FILE],
@@ -59,7 +59,7 @@ test.each([
   ['an unclosed quote', `${CLEAN_FILE}"Ana,ana@example.test\n`, 'IMPORT_QUOTE_UNCLOSED'],
   ['20,001 rows', `name,email\n${'Ana,ana@example.test\n'.repeat(20001)}`, 'IMPORT_TOO_MANY_ROWS'],
 ])('refuses a file with %s', (_variant, file, code) => {
-  expect(() => parseText(file)).toThrow(withCode(code));
+  expect(() => parseText(file)).toThrow(matchErrorCode(code));
 });
 
 test('reads back any name written with any delimiter', () => {

@@ -35,7 +35,7 @@ function findHeader(text) {
   );
 }
 
-function cleanCell(cell = '') {
+function normaliseCell(cell = '') {
   return (
     cell
       .normalize('NFC')
@@ -89,6 +89,8 @@ export function readEmployeeTable(file) {
   return recordRows.map(({line, cells}) => ({
     line,
     hasExtraFields: hasContent(cells.slice(header.cells.length)),
-    fields: Object.fromEntries(columns.map(([column, index]) => [column, cleanCell(cells[index])])),
+    fields: Object.fromEntries(
+      columns.map(([column, index]) => [column, normaliseCell(cells[index])]),
+    ),
   }));
 }

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {recordAuditEvent} from '../audit/service.js';
-import {describeImport} from '../invitations/auditEvents.js';
+import {buildImportEvent} from '../invitations/auditEvents.js';
 import {consumeInvitationQuota, sendInvitations} from '../invitations/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
 import {parseEmployeeFile} from './parseEmployeeFile.js';
@@ -42,7 +42,7 @@ export async function importEmployees(context, file, {dryRun}) {
       db,
       buildInvitees(selectNewRows(plan), members),
     );
-    await recordAuditEvent(context, db, describeImport(invitations.length));
+    await recordAuditEvent(context, db, buildImportEvent(invitations.length));
     context.realtime.publishChange(db, {topics: ['Employees', 'Organisation'], orgId});
     return {...plan, invitedCount: invitations.length};
   });

@@ -1,11 +1,11 @@
 const ROLE_NAMES_ES = {employee: 'empleado', approver: 'aprobador', admin: 'administrador'};
 
-export function describeRoles(roles) {
+export function formatRoles(roles) {
   return {en: roles.join(', '), es: roles.map(role => ROLE_NAMES_ES[role]).join(', ')};
 }
 
-export function describeEmployeeUpdated({id, roles}) {
-  const roleNames = describeRoles(roles);
+export function buildEmployeeUpdatedEvent({id, roles}) {
+  const roleNames = formatRoles(roles);
   return {
     action: 'employee.updated',
     subjectPersonId: id,
@@ -16,7 +16,7 @@ export function describeEmployeeUpdated({id, roles}) {
   };
 }
 
-export function describeEmployeeDeactivated({id}) {
+export function buildEmployeeDeactivatedEvent({id}) {
   return {
     action: 'employee.deactivated',
     subjectPersonId: id,
@@ -24,7 +24,7 @@ export function describeEmployeeDeactivated({id}) {
   };
 }
 
-export function describeEmployeeReactivated({id}) {
+export function buildEmployeeReactivatedEvent({id}) {
   return {
     action: 'employee.reactivated',
     subjectPersonId: id,

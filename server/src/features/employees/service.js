@@ -7,9 +7,9 @@ import {recordAuditEvent} from '../audit/service.js';
 import {endPersonSessions} from '../auth/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
 import {
-  describeEmployeeDeactivated,
-  describeEmployeeReactivated,
-  describeEmployeeUpdated,
+  buildEmployeeDeactivatedEvent,
+  buildEmployeeReactivatedEvent,
+  buildEmployeeUpdatedEvent,
 } from './auditEvents.js';
 import {
   assertActiveManager,
@@ -55,7 +55,7 @@ export function editEmployee(context, personId, changes) {
 
     const person = await queries.updateEmployee(db, edited);
     await runFeatureHooks(context, 'onEmployeeUpdated', db, person);
-    await recordAuditEvent(context, db, describeEmployeeUpdated(person));
+    await recordAuditEvent(context, db, buildEmployeeUpdatedEvent(person));
     publishMembershipChange(context, db, person, current.managerId);
     return queries.findEmployee(db, orgId, personId);
   });
@@ -71,7 +71,7 @@ export function deactivateEmployee(context, personId) {
     const person = await queries.setDeactivatedAt(db, personId, context.clock.now());
     await endPersonSessions(context, db, personId);
     await runFeatureHooks(context, 'onEmployeeDeactivated', db, person);
-    await recordAuditEvent(context, db, describeEmployeeDeactivated(person));
+    await recordAuditEvent(context, db, buildEmployeeDeactivatedEvent(person));
     publishMembershipChange(context, db, person);
     return queries.findEmployee(db, orgId, personId);
   });
@@ -97,7 +97,7 @@ export function reactivateEmployee(context, personId) {
 
     const person = await queries.setDeactivatedAt(db, personId, null);
     await runFeatureHooks(context, 'onEmployeeUpdated', db, person);
-    await recordAuditEvent(context, db, describeEmployeeReactivated(person));
+    await recordAuditEvent(context, db, buildEmployeeReactivatedEvent(person));
     publishMembershipChange(context, db, person);
     return queries.findEmployee(db, orgId, personId);
   });

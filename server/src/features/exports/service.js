@@ -5,7 +5,7 @@ import {readInBatches} from '../../platform/database/readInBatches.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {buildExportQuery} from '../datasets/queries.js';
 import {findSite} from '../sites/queries.js';
-import {describeExport} from './auditEvents.js';
+import {buildExportEvent} from './auditEvents.js';
 import {FORMATTERS} from './formats.js';
 
 // Each export holds a pooled connection for as long as its client takes to read it.
@@ -25,7 +25,7 @@ export async function exportDataset(context, datasetName, options, openOutput) {
   }
   activeExportCount += 1;
   try {
-    await recordAuditEvent(context, context.database, describeExport(datasetName, options));
+    await recordAuditEvent(context, context.database, buildExportEvent(datasetName, options));
     const query = buildExportQuery({datasetName, orgId, currentTime: context.clock.now()}, options);
     await pipeline(FORMATTERS[options.format](readInBatches(context.pool, query)), openOutput());
   } catch (error) {

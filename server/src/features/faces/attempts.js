@@ -6,7 +6,7 @@ import {
 } from '@portico/domain/face';
 import {normaliseImage} from '../../platform/images.js';
 import {notifyAdmins} from '../notifications/service.js';
-import {describeSpoof} from './notifications.js';
+import {buildSpoofNotification} from './notifications.js';
 import {insertAttempt, insertFrameHashes} from './queries/attempts.js';
 
 const FRAME_HASH_BYTES = 16;
@@ -50,7 +50,8 @@ export async function recordAttempt(context, db, {person, orgId, purpose, frames
   });
   if (!isReviewable) return attempt;
 
-  if (outcome === 'spoof') await notifyAdmins(context, db, orgId, describeSpoof(person, purpose));
+  if (outcome === 'spoof')
+    await notifyAdmins(context, db, orgId, buildSpoofNotification(person, purpose));
   context.realtime.publishChange(db, {topics: ['Security'], orgId});
   return attempt;
 }

@@ -4,7 +4,7 @@ import {notifyAdmins} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {removeEnrolledFace} from './enrolledFace.js';
 import {publishFaceChange, readFaceState} from './faceState.js';
-import {describeConsentRefusal} from './notifications.js';
+import {buildConsentRefusalNotification} from './notifications.js';
 import {insertConsent} from './queries/faceState.js';
 
 const REFUSED_STATUSES = ['declined', 'withdrawn'];
@@ -38,7 +38,7 @@ export function refuseConsent(context) {
     await recordDecision(context, db, person, consentStatus === 'none' ? 'declined' : 'withdrawn');
     await removeEnrolledFace(context, db, person);
     if (person.orgId && person.active) {
-      await notifyAdmins(context, db, person.orgId, describeConsentRefusal(person));
+      await notifyAdmins(context, db, person.orgId, buildConsentRefusalNotification(person));
     }
   });
 }

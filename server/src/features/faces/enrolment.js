@@ -8,7 +8,7 @@ import {recordAttempt} from './attempts.js';
 import {INITIAL_SEARCH, searchDuplicates} from './duplicateSearch.js';
 import {readFaceTemplate} from './enrolledFace.js';
 import {describeFace, readEnrolmentState, refreshFaceStatus} from './faceState.js';
-import {describeDuplicate} from './notifications.js';
+import {buildDuplicateNotification} from './notifications.js';
 import * as queries from './queries/enrolments.js';
 import {insertResetRequirement} from './queries/faceState.js';
 
@@ -42,7 +42,7 @@ async function findDuplicateExclusively(context, db, query, search) {
 async function acceptOrHoldEnrolment(context, db, employee, duplicate) {
   if (duplicate) {
     await queries.holdEnrolment(db, employee.id, duplicate);
-    await notifyAdmins(context, db, employee.orgId, describeDuplicate(employee));
+    await notifyAdmins(context, db, employee.orgId, buildDuplicateNotification(employee));
   } else {
     await insertResetRequirement(db, employee);
   }

@@ -10,7 +10,7 @@ import {notifyAdmins} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {recordAttempt} from './attempts.js';
 import {publishFaceChange, readFaceState, refreshFaceStatus} from './faceState.js';
-import {describeLock} from './notifications.js';
+import {buildLockNotification} from './notifications.js';
 import {countFailedAttempts} from './queries/attempts.js';
 import {findActiveEnrolment} from './queries/enrolments.js';
 import {insertFaceLock} from './queries/faceState.js';
@@ -55,7 +55,7 @@ async function applyFailureLimit(context, db, person, orgId) {
 
   await insertFaceLock(db, {...subject, lockedAt: currentTime});
   await refreshFaceStatus(context, db, person);
-  await notifyAdmins(context, db, orgId, describeLock(person));
+  await notifyAdmins(context, db, orgId, buildLockNotification(person));
   publishFaceChange(context, db, subject);
   return 0;
 }

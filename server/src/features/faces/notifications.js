@@ -11,7 +11,7 @@ function createAdminAlert({kind, person, tab, texts}) {
   return {kind, category: 'security', texts, target, mentionedPersonIds: [person.id]};
 }
 
-export function describeSpoof(person, purpose) {
+export function buildSpoofNotification(person, purpose) {
   const phrase = PURPOSE_PHRASES[purpose];
   return createAdminAlert({
     kind: 'face.spoof',
@@ -30,7 +30,7 @@ export function describeSpoof(person, purpose) {
   });
 }
 
-export function describeLock(person) {
+export function buildLockNotification(person) {
   return createAdminAlert({
     kind: 'face.locked',
     person,
@@ -48,7 +48,7 @@ export function describeLock(person) {
   });
 }
 
-export function describeDuplicate(person) {
+export function buildDuplicateNotification(person) {
   return createAdminAlert({
     kind: 'face.duplicate',
     person,
@@ -66,7 +66,7 @@ export function describeDuplicate(person) {
   });
 }
 
-export function describeWebcamRequest(person) {
+export function buildWebcamRequestNotification(person) {
   return createAdminAlert({
     kind: 'face.webcam_requested',
     person,
@@ -84,7 +84,7 @@ export function describeWebcamRequest(person) {
   });
 }
 
-export function describeResetRequest(person) {
+export function buildResetRequestNotification(person) {
   return createAdminAlert({
     kind: 'face.reset_requested',
     person,
@@ -102,7 +102,7 @@ export function describeResetRequest(person) {
   });
 }
 
-export function describeConsentRefusal(person) {
+export function buildConsentRefusalNotification(person) {
   return createAdminAlert({
     kind: 'face.consent_refused',
     person,

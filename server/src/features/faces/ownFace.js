@@ -3,7 +3,7 @@ import {notifyAdmins} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {readPortrait} from './enrolledFace.js';
 import {publishFaceChange, readFaceState} from './faceState.js';
-import {describeResetRequest} from './notifications.js';
+import {buildResetRequestNotification} from './notifications.js';
 import {listPersonAttempts} from './queries/attempts.js';
 import {findActiveEnrolment} from './queries/enrolments.js';
 import {listConsents, setResetRequestedAt} from './queries/faceState.js';
@@ -32,7 +32,7 @@ export function requestReset(context) {
     if (isResetRequested) return;
 
     await setResetRequestedAt(db, person.id, context.clock.now());
-    await notifyAdmins(context, db, person.orgId, describeResetRequest(person));
+    await notifyAdmins(context, db, person.orgId, buildResetRequestNotification(person));
     publishFaceChange(context, db, subject);
   });
 }

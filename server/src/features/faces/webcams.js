@@ -3,7 +3,7 @@ import {MAX_PENDING_WEBCAM_REQUESTS} from '@portico/domain/face';
 import {notifyAdmins} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {publishFaceChange} from './faceState.js';
-import {describeWebcamRequest} from './notifications.js';
+import {buildWebcamRequestNotification} from './notifications.js';
 import {findActiveEnrolment} from './queries/enrolments.js';
 import {countPendingWebcams, findWebcamStatus, insertWebcam} from './queries/webcams.js';
 
@@ -40,7 +40,7 @@ export function requestWebcam(context, {label}) {
     }
 
     await insertWebcam(db, {personId, orgId, deviceId, label, requestedAt: context.clock.now()});
-    await notifyAdmins(context, db, orgId, describeWebcamRequest(person));
+    await notifyAdmins(context, db, orgId, buildWebcamRequestNotification(person));
     publishFaceChange(context, db, {personId, orgId});
     return {deviceStatus: 'pending'};
   });

@@ -1,4 +1,4 @@
-export function describeManualCheckIn({visitorId, siteName}, comment) {
+export function buildManualCheckInEvent({visitorId, siteName}, comment) {
   return {
     action: 'gate.override',
     subjectPersonId: visitorId,

@@ -6,7 +6,7 @@ import {notifyAdmins} from '../notifications/service.js';
 import {lockPerson} from '../people/queries.js';
 import {lockVisit} from '../visits/queries.js';
 import {inspectCard} from './inspectCard.js';
-import {ALERT_REASONS, describeDenial} from './notifications.js';
+import {ALERT_REASONS, buildDenialNotification} from './notifications.js';
 import {recordGateEvent} from './recordGateEvent.js';
 
 const RECAPTURE_OUTCOMES = ['poor_quality', 'template_changed'];
@@ -27,12 +27,12 @@ function describeOutcome(kiosk, visit, {result, reason, tempC = null}) {
   };
 }
 
-async function concludeCheck(context, db, visit, decision) {
+async function recordCheckOutcome(context, db, visit, decision) {
   const {kiosk} = context;
   const {id: kioskId, orgId, siteId} = kiosk;
   await recordGateEvent(context, db, visit, {...decision, kioskId, orgId, siteId});
   if (ALERT_REASONS.includes(decision.reason)) {
-    await notifyAdmins(context, db, orgId, describeDenial(visit, kiosk, decision));
+    await notifyAdmins(context, db, orgId, buildDenialNotification(visit, kiosk, decision));
   }
   return describeOutcome(kiosk, visit, decision);
 }
@@ -42,7 +42,7 @@ export function scanCard(context, {qrPayload}) {
   return context.transact(async db => {
     const {visit, denialReason} = await inspectCard(context, db, qrPayload);
     if (!denialReason) return {result: 'proceed', reason: null};
-    return concludeCheck(context, db, visit, {result: 'denied', reason: denialReason});
+    return recordCheckOutcome(context, db, visit, {result: 'denied', reason: denialReason});
   });
 }
 
@@ -57,7 +57,7 @@ async function inspectCardUnderLock(context, db, {id, visitorId}, qrPayload) {
 export async function checkEntry(context, {qrPayload, frames, ...reading}) {
   const {orgId, cameraType, tempLimitC} = context.kiosk;
   const denyCard = (db, {visit, denialReason}) =>
-    concludeCheck(context, db, visit, {...reading, result: 'denied', reason: denialReason});
+    recordCheckOutcome(context, db, visit, {...reading, result: 'denied', reason: denialReason});
 
   const card = await inspectCard(context, context.database, qrPayload);
   if (card.denialReason) return context.transact(db => denyCard(db, card));
@@ -76,6 +76,6 @@ export async function checkEntry(context, {qrPayload, frames, ...reading}) {
     const {outcome, error} = await recordFaceCheck(context, db, comparison);
     if (RECAPTURE_OUTCOMES.includes(outcome)) return error;
     const decision = decideEntry({...reading, faceOutcome: outcome, tempLimitC});
-    return concludeCheck(context, db, lockedCard.visit, {...reading, ...decision});
+    return recordCheckOutcome(context, db, lockedCard.visit, {...reading, ...decision});
   });
 }

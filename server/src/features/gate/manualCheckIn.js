@@ -5,7 +5,7 @@ import {recordAuditEvent} from '../audit/service.js';
 import {lockPerson} from '../people/queries.js';
 import {isVisitorBlocked} from '../visitors/blockQueries.js';
 import {findVisit, lockVisit} from '../visits/queries.js';
-import {describeManualCheckIn} from './auditEvents.js';
+import {buildManualCheckInEvent} from './auditEvents.js';
 import {recordGateEvent} from './recordGateEvent.js';
 
 /** An admin's override of the card, face and temperature checks for an approved visit. */
@@ -29,7 +29,7 @@ export function checkInManually(context, visitId, {comment}) {
       overrideBy: adminId,
       overrideComment: comment,
     });
-    await recordAuditEvent(context, db, describeManualCheckIn(visit, comment));
+    await recordAuditEvent(context, db, buildManualCheckInEvent(visit, comment));
     return decision;
   });
 }

@@ -1,3 +1,5 @@
+import {formatTemperatureText} from '../../platform/locales.js';
+
 const DENIAL_PHRASES = {
   blocked: {en: 'they are blocked', es: 'tiene el acceso bloqueado'},
   face_locked: {en: 'their face check is locked', es: 'su verificación facial está bloqueada'},
@@ -7,7 +9,7 @@ const DENIAL_PHRASES = {
 // A spoof is absent because the face check sends its own alert.
 export const ALERT_REASONS = [...Object.keys(DENIAL_PHRASES), 'temperature'];
 
-export function describeArrival({id, visitorId, visitorName, siteName}) {
+export function buildArrivalNotification({id, visitorId, visitorName, siteName}) {
   return {
     kind: 'gate.arrived',
     category: 'visits',
@@ -26,10 +28,10 @@ export function describeArrival({id, visitorId, visitorName, siteName}) {
   };
 }
 
-export function describeDenial({visitorId, visitorName}, kiosk, {reason, tempC}) {
+export function buildDenialNotification({visitorId, visitorName}, kiosk, {reason, tempC}) {
   const phrase = DENIAL_PHRASES[reason] ?? {
-    en: `their temperature was ${tempC.toFixed(1)} °C`,
-    es: `su temperatura era de ${tempC.toFixed(1).replace('.', ',')} °C`,
+    en: `their temperature was ${formatTemperatureText(tempC, 'en')}`,
+    es: `su temperatura era de ${formatTemperatureText(tempC, 'es')}`,
   };
   return {
     kind: 'gate.denied',

@@ -11,7 +11,7 @@ const DESCRIPTIONS = {
   failed: {en: 'Rejected a visitor’s ID', es: 'Rechazó el documento de un visitante'},
 };
 
-export function describeReviewAction(action, {visitorId}, comment) {
+export function buildReviewActionEvent(action, {visitorId}, comment) {
   return {
     action: `gov_id.${action}`,
     descriptions: DESCRIPTIONS[action],

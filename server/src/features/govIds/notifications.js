@@ -1,4 +1,4 @@
-export function describeReviewOpened({visitorId, visitorName}) {
+export function buildReviewOpenedNotification({visitorId, visitorName}) {
   return {
     kind: 'gov_id.review_opened',
     category: 'security',
@@ -17,18 +17,18 @@ export function describeReviewOpened({visitorId, visitorName}) {
   };
 }
 
-function describeVisitorNotification(kind, texts) {
+function buildVisitorNotification(kind, texts) {
   return {kind: `gov_id.${kind}`, category: 'visits', texts, target: {type: 'govId'}};
 }
 
-export function describeReviewDecided({name}, decision) {
+export function buildReviewDecidedNotification({name}, decision) {
   if (decision === 'verified') {
-    return describeVisitorNotification(decision, {
+    return buildVisitorNotification(decision, {
       en: {title: 'Your ID is verified', body: `${name} can now approve your visit.`},
       es: {title: 'Tu documento está verificado', body: `${name} ya puede aprobar tu visita.`},
     });
   }
-  return describeVisitorNotification(decision, {
+  return buildVisitorNotification(decision, {
     en: {
       title: 'Your ID wasn’t accepted',
       body: `${name} couldn’t verify it. Scan it again or use another document.`,
@@ -40,8 +40,8 @@ export function describeReviewDecided({name}, decision) {
   });
 }
 
-export function describeNewScanNeeded({organisationName}) {
-  return describeVisitorNotification('scan_needed', {
+export function buildNewScanNeededNotification({organisationName}) {
+  return buildVisitorNotification('scan_needed', {
     en: {
       title: 'Scan your ID again',
       body: `${organisationName} needs a new scan before it can approve your visit.`,

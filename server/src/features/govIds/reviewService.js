@@ -7,12 +7,12 @@ import {readPortrait} from '../faces/enrolledFace.js';
 import {notifyAdmins, notifyPeople} from '../notifications/service.js';
 import {findOrganisation} from '../organisations/queries.js';
 import {lockPerson} from '../people/queries.js';
-import {describeReviewAction} from './auditEvents.js';
+import {buildReviewActionEvent} from './auditEvents.js';
 import {hashIdNumber} from './hashIdNumber.js';
 import {
-  describeNewScanNeeded,
-  describeReviewDecided,
-  describeReviewOpened,
+  buildNewScanNeededNotification,
+  buildReviewDecidedNotification,
+  buildReviewOpenedNotification,
 } from './notifications.js';
 import {deleteScansWithoutOpenReview, findGovId, listScans} from './queries.js';
 import * as queries from './reviewQueries.js';
@@ -27,8 +27,9 @@ export async function openIdReview(context, db, visit) {
   if (govId?.status !== 'manual_review') return;
   if (!(await queries.insertReview(db, visit.orgId, govId.id, currentTime))) return;
 
-  if (govId.hasScan) await notifyAdmins(context, db, visit.orgId, describeReviewOpened(visit));
-  else await notifyPeople(context, db, [visit.visitorId], describeNewScanNeeded(visit));
+  if (govId.hasScan)
+    await notifyAdmins(context, db, visit.orgId, buildReviewOpenedNotification(visit));
+  else await notifyPeople(context, db, [visit.visitorId], buildNewScanNeededNotification(visit));
   context.realtime.publishChange(db, {topics: ['Me'], personIds: [visit.visitorId]});
 }
 
@@ -53,7 +54,7 @@ export function viewReview(context, govIdId) {
     const {id, visitorName, visitorCompany, idType, numberMasked, reason, checks, extracted} =
       review;
     const scans = await listScans(db, govIdId);
-    await recordAuditEvent(context, db, describeReviewAction('scan_viewed', review));
+    await recordAuditEvent(context, db, buildReviewActionEvent('scan_viewed', review));
     return {
       id,
       visitorName,
@@ -73,15 +74,20 @@ export async function compareIdNumber(context, govIdId, {idNumber}) {
   await context.rateLimiter.consume(NUMBER_COMPARISON_LIMIT, `${context.actor.orgId}:${govIdId}`);
   return context.transact(async db => {
     const review = await getOpenReview(context, db, govIdId);
-    await recordAuditEvent(context, db, describeReviewAction('number_compared', review));
+    await recordAuditEvent(context, db, buildReviewActionEvent('number_compared', review));
     return {isMatch: review.numberHash.equals(hashIdNumber(context.encryption, idNumber))};
   });
 }
 
-async function announceDecision(context, db, visitor, decision) {
+async function publishDecision(context, db, visitor, decision) {
   const {actor, realtime} = context;
   const organisation = await findOrganisation(db, actor.orgId);
-  await notifyPeople(context, db, [visitor.id], describeReviewDecided(organisation, decision));
+  await notifyPeople(
+    context,
+    db,
+    [visitor.id],
+    buildReviewDecidedNotification(organisation, decision),
+  );
   await runFeatureHooks(context, 'onGovIdReviewed', db, visitor);
   realtime.publishChange(db, {topics: ['Me'], personIds: [visitor.id]});
   realtime.publishChange(db, {topics: ['GovIds'], orgId: actor.orgId});
@@ -101,9 +107,9 @@ export function decideReview(context, govIdId, input) {
     await recordAuditEvent(
       context,
       db,
-      describeReviewAction(input.decision, review, input.comment),
+      buildReviewActionEvent(input.decision, review, input.comment),
     );
-    await announceDecision(context, db, visitor, input.decision);
+    await publishDecision(context, db, visitor, input.decision);
     const {id, idType, numberMasked} = review;
     return {id, idType, numberMasked, status: input.decision};
   });

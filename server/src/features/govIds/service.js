@@ -18,7 +18,7 @@ async function readIdentity(context, db, {id, kind, name}) {
   return {kind, name, template: await readFaceTemplate(context, db, id)};
 }
 
-async function announceIdentityChange(context, db, person) {
+async function publishIdentityChange(context, db, person) {
   await runFeatureHooks(context, 'onVisitorIdentityChanged', db, person);
   context.realtime.publishChange(db, {topics: ['Me'], personIds: [person.id]});
 }
@@ -58,7 +58,7 @@ export async function submitGovId(context, {idType, idNumber}, images) {
       throw new ApiError('CONFLICT', 'the name or face changed while the ID was being checked');
     }
     await replaceGovId(context, db, {idType, idNumber, result, scans});
-    await announceIdentityChange(context, db, person);
+    await publishIdentityChange(context, db, person);
     return describeOwnGovId(context, db, actor.id);
   });
 }
@@ -72,5 +72,5 @@ export async function requireNewIdCheck(context, db, person, reason) {
   if (!govId) return;
   await deleteReviews(db, govId.id);
   await queries.deleteScansWithoutOpenReview(db, govId.id);
-  await announceIdentityChange(context, db, person);
+  await publishIdentityChange(context, db, person);
 }

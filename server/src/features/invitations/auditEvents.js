@@ -1,4 +1,4 @@
-import {describeRoles} from '../employees/auditEvents.js';
+import {formatRoles} from '../employees/auditEvents.js';
 
 const VERBS = {
   created: {en: 'Sent', es: 'Envió'},
@@ -8,8 +8,8 @@ const VERBS = {
   declined: {en: 'Declined', es: 'Rechazó'},
 };
 
-export function describeInvitationChange(change, {orgId, email, roles}) {
-  const roleNames = describeRoles(roles);
+export function buildInvitationChangeEvent(change, {orgId, email, roles}) {
+  const roleNames = formatRoles(roles);
   return {
     action: `invitation.${change}`,
     orgId,
@@ -21,7 +21,7 @@ export function describeInvitationChange(change, {orgId, email, roles}) {
   };
 }
 
-export function describeImport(invitedCount) {
+export function buildImportEvent(invitedCount) {
   return {
     action: 'invitation.imported',
     descriptions: {

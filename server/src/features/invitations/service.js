@@ -11,7 +11,7 @@ import {
 import {describeAccount} from '../me/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
 import {listPersonIdsByEmail} from '../people/queries.js';
-import {describeInvitationChange} from './auditEvents.js';
+import {buildInvitationChangeEvent} from './auditEvents.js';
 import {INVITATION_EMAIL_JOB} from './jobs.js';
 import * as queries from './queries.js';
 
@@ -19,7 +19,7 @@ const INVITE_LIMIT = {name: 'invitation', count: 100000, windowSeconds: 86400};
 const RESEND_LIMIT = {name: 'invitation-resend', count: 3, windowSeconds: 3600};
 
 async function recordInvitationChange(context, db, change, invitation) {
-  await recordAuditEvent(context, db, describeInvitationChange(change, invitation));
+  await recordAuditEvent(context, db, buildInvitationChangeEvent(change, invitation));
   const orgId = invitation.orgId ?? getCaller(context).orgId;
   context.realtime.publishChange(db, {topics: ['Employees', 'Organisation'], orgId});
 }

@@ -15,7 +15,7 @@ const CAMERA_NAMES = {
   webcam: {en: 'webcam', es: 'cámara web'},
 };
 
-export function describeKioskChange(change, {orgId, name, siteName, cameraType}) {
+export function buildKioskChangeEvent(change, {orgId, name, siteName, cameraType}) {
   return {
     orgId,
     action: `kiosk.${change}`,

@@ -1,7 +1,7 @@
 import {recordAuditEvent} from '../audit/service.js';
-import {describeKioskChange} from './auditEvents.js';
+import {buildKioskChangeEvent} from './auditEvents.js';
 
 export async function recordKioskChange(context, db, change, kiosk) {
-  await recordAuditEvent(context, db, describeKioskChange(change, kiosk));
+  await recordAuditEvent(context, db, buildKioskChangeEvent(change, kiosk));
   context.realtime.publishChange(db, {topics: ['Kiosks', 'Organisation'], orgId: kiosk.orgId});
 }

@@ -1,40 +1,33 @@
-const VERBS = {
-  created: {en: 'Added', es: 'Añadió'},
-  updated: {en: 'Changed', es: 'Modificó'},
-  archived: {en: 'Archived', es: 'Archivó'},
-  restored: {en: 'Restored', es: 'Restauró'},
-  deleted: {en: 'Deleted', es: 'Eliminó'},
-};
+import {formatNumberText} from '../../platform/locales.js';
+import {formatFullDateText} from '../../platform/time.js';
+import {CHANGE_VERBS} from '../audit/changeVerbs.js';
+
 const WEEKDAY_NAMES = {
   en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   es: ['lun', 'mar', 'mié', 'jue', 'vie', 'sáb', 'dom'],
 };
 
-function formatFullDate(date, locale) {
-  return new Date(date).toLocaleDateString(locale, {dateStyle: 'medium', timeZone: 'UTC'});
-}
-
-export function describeLeaveTypeChange(change, {name, yearlyDays}) {
+export function buildLeaveTypeChangeEvent(change, {name, yearlyDays}) {
   return {
     action: `leave_type.${change}`,
     descriptions: {
-      en: `${VERBS[change].en} the leave type ${name} (days a year: ${yearlyDays})`,
-      es: `${VERBS[change].es} el tipo de permiso ${name} (días al año: ${yearlyDays})`,
+      en: `${CHANGE_VERBS[change].en} the leave type ${name} (days a year: ${yearlyDays})`,
+      es: `${CHANGE_VERBS[change].es} el tipo de permiso ${name} (días al año: ${formatNumberText(yearlyDays, 'es')})`,
     },
   };
 }
 
-export function describeHolidayChange(change, {name, date}) {
+export function buildHolidayChangeEvent(change, {name, date}) {
   return {
     action: `holiday.${change}`,
     descriptions: {
-      en: `${VERBS[change].en} the holiday ${name} (${formatFullDate(date, 'en-GB')})`,
-      es: `${VERBS[change].es} el festivo ${name} (${formatFullDate(date, 'es-ES')})`,
+      en: `${CHANGE_VERBS[change].en} the holiday ${name} (${formatFullDateText(date, 'en')})`,
+      es: `${CHANGE_VERBS[change].es} el festivo ${name} (${formatFullDateText(date, 'es')})`,
     },
   };
 }
 
-export function describeWorkingWeekChange(workingDays) {
+export function buildWorkingWeekChangeEvent(workingDays) {
   const listNames = language => workingDays.map(day => WEEKDAY_NAMES[language][day - 1]).join(', ');
   return {
     action: 'working_week.updated',
@@ -45,7 +38,7 @@ export function describeWorkingWeekChange(workingDays) {
   };
 }
 
-export function describeApprovedLeaveCancelled({personId}) {
+export function buildApprovedLeaveCancelledEvent({personId}) {
   return {
     action: 'leave.cancelled',
     descriptions: {en: 'Cancelled approved leave', es: 'Canceló un permiso aprobado'},

@@ -5,7 +5,7 @@ import {listBalances, listOverlappingRequests, listTeamLeave} from './queries.js
 import {loadWorkCalendar} from './workCalendar.js';
 
 /** Today's date in the time zone of the caller's organisation. */
-export async function getToday({clock, actor}, db) {
+export async function getOrganisationDate({clock, actor}, db) {
   const {timeZone} = await findOrganisation(db, actor.orgId);
   return getLocalDate(clock.now(), timeZone);
 }
@@ -24,7 +24,7 @@ export async function listCharges(db, {orgId, personId, typeId, halfDay}, workin
 /** The reply holds the year's calendar too, so that a client can count days without a connection. */
 export async function getLeaveBalances(context, query) {
   const {database, actor} = context;
-  const year = query.year ?? getYear(await getToday(context, database));
+  const year = query.year ?? getYear(await getOrganisationDate(context, database));
   const range = getYearRange(year);
   const [workCalendar, balances] = await Promise.all([
     loadWorkCalendar(database, actor.orgId, range),

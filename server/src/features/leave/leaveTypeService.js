@@ -3,11 +3,11 @@ import {getDefaultLeaveTypes, MAX_ACTIVE_LEAVE_TYPES} from '@portico/domain/leav
 import {assertFound} from '../../platform/database/assertFound.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
-import {describeLeaveTypeChange} from './auditEvents.js';
+import {buildLeaveTypeChangeEvent} from './auditEvents.js';
 import * as queries from './policyQueries.js';
 
 async function recordLeaveTypeChange(context, db, change, leaveType) {
-  await recordAuditEvent(context, db, describeLeaveTypeChange(change, leaveType));
+  await recordAuditEvent(context, db, buildLeaveTypeChangeEvent(change, leaveType));
   context.realtime.publishChange(db, {topics: ['Leave'], orgId: context.actor.orgId});
 }
 

@@ -1,6 +1,6 @@
-import {formatDateRangeText} from '../approvals/notifications.js';
+import {formatDateRangeText} from '../../platform/time.js';
 
-export function describeLeaveCancelled(requester, request) {
+export function buildLeaveCancelledNotification(requester, request) {
   const getBody = language => `${requester.name} · ${formatDateRangeText(request, language)}`;
   return {
     kind: 'leave.cancelled',

@@ -17,9 +17,9 @@ import {notifyPeople} from '../notifications/service.js';
 import {shareLockOrganisation} from '../organisations/shareLockOrganisation.js';
 import {lockPerson} from '../people/queries.js';
 import {emitWebhookEvent} from '../webhooks/events.js';
-import {describeApprovedLeaveCancelled} from './auditEvents.js';
-import {getToday, listCharges} from './balanceService.js';
-import {describeLeaveCancelled} from './notifications.js';
+import {buildApprovedLeaveCancelledEvent} from './auditEvents.js';
+import {getOrganisationDate, listCharges} from './balanceService.js';
+import {buildLeaveCancelledNotification} from './notifications.js';
 import {findLeaveType} from './policyQueries.js';
 import * as queries from './queries.js';
 import {getWorkingDates, loadWorkCalendar} from './workCalendar.js';
@@ -50,7 +50,7 @@ export async function getLeaveRequest(context, requestId) {
   const request = await getOwnRequest(database, actor.id, requestId);
   return {
     ...request,
-    canCancel: isLeaveCancellable(request, await getToday(context, database)),
+    canCancel: isLeaveCancellable(request, await getOrganisationDate(context, database)),
     progress: await getApprovalProgress(context, database, getSubjectKey(requestId)),
   };
 }
@@ -88,11 +88,16 @@ export async function changeLeaveStatus(context, db, request, {status, level = r
   context.realtime.publishChange(db, {topics: ['Leave', 'Attendance'], personIds, orgId});
 }
 
-async function announceApprovedLeaveCancelled(context, db, request) {
+async function publishApprovedLeaveCancelled(context, db, request) {
   const {actor} = context;
-  await recordAuditEvent(context, db, describeApprovedLeaveCancelled(request));
+  await recordAuditEvent(context, db, buildApprovedLeaveCancelledEvent(request));
   if (actor.managerId) {
-    await notifyPeople(context, db, [actor.managerId], describeLeaveCancelled(actor, request));
+    await notifyPeople(
+      context,
+      db,
+      [actor.managerId],
+      buildLeaveCancelledNotification(actor, request),
+    );
   }
 }
 
@@ -107,10 +112,10 @@ export function cancelLeave(context, requestId) {
     await shareLockOrganisation(db, context.actor.orgId);
     await lockPerson(db, personId);
     const request = await getOwnRequest(db, personId, requestId);
-    assertLeaveCancellable(request, await getToday(context, db));
+    assertLeaveCancellable(request, await getOrganisationDate(context, db));
 
     await cancelRequest(context, db, request);
-    if (request.status === 'approved') await announceApprovedLeaveCancelled(context, db, request);
+    if (request.status === 'approved') await publishApprovedLeaveCancelled(context, db, request);
     return queries.findLeaveRequest(db, requestId);
   });
 }

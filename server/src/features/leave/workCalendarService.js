@@ -3,25 +3,25 @@ import {assertFound} from '../../platform/database/assertFound.js';
 import {addDays, getLocalDate} from '../../platform/time.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
-import {describeHolidayChange, describeWorkingWeekChange} from './auditEvents.js';
-import {getToday} from './balanceService.js';
+import {buildHolidayChangeEvent, buildWorkingWeekChangeEvent} from './auditEvents.js';
+import {getOrganisationDate} from './balanceService.js';
 import * as queries from './policyQueries.js';
 import {recomputeLeaveDays} from './queries.js';
 
-async function rechargeLeave({actor: {orgId}, realtime}, db, range) {
+async function recomputeAffectedLeave({actor: {orgId}, realtime}, db, range) {
   const personIds = await recomputeLeaveDays(db, orgId, range);
   realtime.publishChange(db, {topics: ['Leave', 'Attendance', 'Organisation'], personIds, orgId});
 }
 
 async function recordHolidayChange(context, db, change, holiday) {
-  await rechargeLeave(context, db, {from: holiday.date, to: holiday.date});
-  await recordAuditEvent(context, db, describeHolidayChange(change, holiday));
+  await recomputeAffectedLeave(context, db, {from: holiday.date, to: holiday.date});
+  await recordAuditEvent(context, db, buildHolidayChangeEvent(change, holiday));
 }
 
 /** A year is one page, since it holds at most one holiday per date. */
 export async function listYearHolidays(context, query) {
   const {database, actor} = context;
-  const year = query.year ?? getYear(await getToday(context, database));
+  const year = query.year ?? getYear(await getOrganisationDate(context, database));
   const items = await queries.listHolidays(database, actor.orgId, getYearRange(year));
   return {items, nextCursor: null};
 }
@@ -42,7 +42,7 @@ export function editHoliday(context, holidayId, input) {
     await lockOrganisation(db, orgId);
     const previous = assertFound(await queries.findHoliday(db, orgId, holidayId), 'holiday');
     const holiday = await queries.updateHoliday(db, holidayId, input);
-    await rechargeLeave(context, db, {from: previous.date, to: previous.date});
+    await recomputeAffectedLeave(context, db, {from: previous.date, to: previous.date});
     await recordHolidayChange(context, db, 'updated', holiday);
     return holiday;
   });
@@ -69,8 +69,8 @@ export function editWorkingWeek(context, input) {
       await queries.archiveWorkingWeek(db, orgId, addDays(today, -1));
     }
     await queries.setWorkingDays(db, orgId, workingDays);
-    await rechargeLeave(context, db, {from: today});
-    await recordAuditEvent(context, db, describeWorkingWeekChange(workingDays));
+    await recomputeAffectedLeave(context, db, {from: today});
+    await recordAuditEvent(context, db, buildWorkingWeekChangeEvent(workingDays));
     return {workingDays};
   });
 }

@@ -1,4 +1,6 @@
-export function describeOrganisationCreated({id}) {
+import {formatTemperatureText} from '../../platform/locales.js';
+
+export function buildOrganisationCreatedEvent({id}) {
   return {
     action: 'organisation.created',
     orgId: id,
@@ -6,12 +8,12 @@ export function describeOrganisationCreated({id}) {
   };
 }
 
-export function describeOrganisationUpdated({name, timeZone, tempLimitC}) {
+export function buildOrganisationUpdatedEvent({name, timeZone, tempLimitC}) {
   return {
     action: 'organisation.updated',
     descriptions: {
-      en: `Saved the organisation: ${name}, ${timeZone}, temperature limit ${tempLimitC} °C`,
-      es: `Guardó la organización: ${name}, ${timeZone}, límite de temperatura ${tempLimitC} °C`,
+      en: `Saved the organisation: ${name}, ${timeZone}, temperature limit ${formatTemperatureText(tempLimitC, 'en')}`,
+      es: `Guardó la organización: ${name}, ${timeZone}, límite de temperatura ${formatTemperatureText(tempLimitC, 'es')}`,
     },
   };
 }

@@ -7,7 +7,7 @@ import {normaliseTimeZone} from '../../platform/time.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {joinOrganisation} from '../employees/membership.js';
 import {countActiveEmployees} from '../employees/queries.js';
-import {describeOrganisationCreated, describeOrganisationUpdated} from './auditEvents.js';
+import {buildOrganisationCreatedEvent, buildOrganisationUpdatedEvent} from './auditEvents.js';
 import * as queries from './queries.js';
 
 async function insertWithUniqueCode(db, fields) {
@@ -25,7 +25,7 @@ export function createOrganisation(context, {name, adminName, timeZone}) {
     });
     await runFeatureHooks(context, 'onOrganisationCreated', db, organisation);
     await joinOrganisation(context, db, {orgId: organisation.id, name: adminName, roles: ROLES});
-    await recordAuditEvent(context, db, describeOrganisationCreated(organisation));
+    await recordAuditEvent(context, db, buildOrganisationCreatedEvent(organisation));
     return organisation;
   });
 }
@@ -35,14 +35,14 @@ export function editOrganisation(context, input) {
   return context.transact(async db => {
     const timeZone = normaliseTimeZone(input.timeZone);
     const organisation = await queries.updateOrganisation(db, orgId, {...input, timeZone});
-    await recordAuditEvent(context, db, describeOrganisationUpdated(organisation));
+    await recordAuditEvent(context, db, buildOrganisationUpdatedEvent(organisation));
     context.realtime.publishChange(db, {topics: ['Organisation', 'Me'], orgId});
     return organisation;
   });
 }
 
 /** Deletes the organisation of its only active member, with all its records. */
-export async function dissolveOrganisation(context, db, member) {
+export async function deleteOrganisationAsLastMember(context, db, member) {
   await queries.lockOrganisation(db, member.orgId);
   const activeEmployeeCount = await countActiveEmployees(db, member.orgId);
   if (activeEmployeeCount > 1) {
@@ -58,7 +58,7 @@ export async function dissolveOrganisation(context, db, member) {
 }
 
 export function closeOrganisation(context) {
-  return context.transact(db => dissolveOrganisation(context, db, context.actor));
+  return context.transact(db => deleteOrganisationAsLastMember(context, db, context.actor));
 }
 
 export function getSetupStatus(context) {

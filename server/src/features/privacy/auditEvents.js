@@ -1,12 +1,15 @@
-export function describeDeletionRequested({id}) {
+export function buildDeletionRequestedEvent({id}) {
   return {
     action: 'deletion.requested',
     subjectPersonId: id,
-    descriptions: {en: 'Asked for their data to be deleted', es: 'Pidió que se borraran sus datos'},
+    descriptions: {
+      en: 'Asked for their data to be deleted',
+      es: 'Pidió que se eliminaran sus datos',
+    },
   };
 }
 
-export function describeDeletionCancelled({id}) {
+export function buildDeletionCancelledEvent({id}) {
   return {
     action: 'deletion.cancelled',
     subjectPersonId: id,
@@ -14,10 +17,10 @@ export function describeDeletionCancelled({id}) {
   };
 }
 
-export function describeDeletionCompleted({orgId}) {
+export function buildDeletionCompletedEvent({orgId}) {
   return {
     action: 'deletion.completed',
     orgId,
-    descriptions: {en: "Deleted an employee's data", es: 'Borró los datos de un empleado'},
+    descriptions: {en: "Deleted an employee's data", es: 'Eliminó los datos de un empleado'},
   };
 }

@@ -5,9 +5,9 @@ import {recordAuditEvent} from '../audit/service.js';
 import {isLastAdmin} from '../employees/membership.js';
 import {countActiveEmployees, setDeactivatedAt} from '../employees/queries.js';
 import {lockOrganisation} from '../organisations/queries.js';
-import {dissolveOrganisation} from '../organisations/service.js';
+import {deleteOrganisationAsLastMember} from '../organisations/service.js';
 import {findPerson, lockPerson} from '../people/queries.js';
-import {describeDeletionCompleted} from './auditEvents.js';
+import {buildDeletionCompletedEvent} from './auditEvents.js';
 import {completeOpenRequest, deletePerson, listVisitedOrgIds} from './queries.js';
 
 /** Locks the person's organisation and then the person. Returns null if they no longer exist. */
@@ -25,14 +25,14 @@ export async function assertErasable(db, {id, orgId}) {
 
 async function endEmployment(context, db, person) {
   if (await isLastAdmin(db, person.orgId, person.id)) {
-    await dissolveOrganisation(context, db, person);
+    await deleteOrganisationAsLastMember(context, db, person);
     return;
   }
   if (person.active) {
     const deactivatedPerson = await setDeactivatedAt(db, person.id, context.clock.now());
     await runFeatureHooks(context, 'onEmployeeDeactivated', db, deactivatedPerson);
   }
-  await recordAuditEvent(context, db, describeDeletionCompleted(person));
+  await recordAuditEvent(context, db, buildDeletionCompletedEvent(person));
   context.realtime.publishChange(db, {topics: ['Deletions', 'Employees'], orgId: person.orgId});
 }
 

@@ -16,6 +16,7 @@ import {addHistory, createHistory} from '../../../../test/factories/history.js';
 import {createWebhook} from '../../../../test/factories/integrations.js';
 import {createLeaveRequest} from '../../../../test/factories/leave.js';
 import {blockVisitor, bookVisit, submitGovId} from '../../../../test/factories/visits.js';
+import {deleteEmployee} from '../../../../test/factories/privacy.js';
 import {unwrapBody} from '../../../../test/support/apiClient.js';
 import {findTablesContaining} from '../../../../test/support/searchDatabase.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
@@ -92,11 +93,6 @@ async function createVisitorWithTraces({freeText, ...profile}) {
   return history;
 }
 
-async function deleteEmployee({admin, employee}) {
-  const request = await unwrapBody(employee.api.post('/me/deletion-request'));
-  await unwrapBody(admin.api.post(`/deletion-requests/${request.id}/confirm`));
-}
-
 async function deleteVisitor({visitor}) {
   await unwrapBody(visitor.api.post('/me/deletion-request'));
   server.clock.advanceTime({days: 3});
@@ -113,7 +109,7 @@ test("leaves an employee's id, name, email, free text and coordinates in no tabl
   const values = [history.employee.id, history.employee.email, ...Object.values(personalData)];
   expect((await listTraces(values)).length).toBeGreaterThan(values.length);
 
-  await deleteEmployee(history);
+  await deleteEmployee(history.admin, history.employee);
 
   expect(await listTraces(values)).toEqual([]);
 });
@@ -143,7 +139,7 @@ test('leaves no template, portrait, photo, evidence frame or ID scan', async () 
   await submitGovId(server, history.visitor, {status: 'manual_review'});
   expect(await listStoredBlobs()).not.toEqual(initialBlobs);
 
-  await deleteEmployee(history);
+  await deleteEmployee(history.admin, history.employee);
   await deleteVisitor(history);
 
   expect(await listStoredBlobs()).toEqual(initialBlobs);
@@ -156,7 +152,7 @@ test('does not replay a stored reply that describes the deleted person', async (
     admin.api.post(`/employees/${employee.id}/reactivate`, {}, {'Idempotency-Key': 'key'});
   await reactivateEmployee();
 
-  await deleteEmployee(history);
+  await deleteEmployee(history.admin, history.employee);
 
   expect(await reactivateEmployee()).toMatchObject({status: 204, body: undefined});
 });
@@ -168,7 +164,7 @@ test('keeps attendance totals unchanged', async () => {
   const expectedTotals = {recordCount: 1, workedMinutes: 510};
   expect(await getTotals()).toMatchObject(expectedTotals);
 
-  await deleteEmployee(history);
+  await deleteEmployee(history.admin, history.employee);
 
   expect(await getTotals()).toMatchObject(expectedTotals);
 });

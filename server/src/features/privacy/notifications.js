@@ -12,7 +12,7 @@ export function buildDeletionRequestedNotification({id, name}) {
         body: `Export what payroll needs, then confirm. Otherwise it happens in ${EMPLOYEE_DELETION_DELAY_DAYS} days.`,
       },
       es: {
-        title: `${name} ha pedido que se borren sus datos`,
+        title: `${name} ha pedido que se eliminen sus datos`,
         body: `Exporta lo que necesite nóminas y confirma. Si no, se hará en ${EMPLOYEE_DELETION_DELAY_DAYS} días.`,
       },
     },

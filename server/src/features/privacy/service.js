@@ -5,7 +5,7 @@ import {describeAccount} from '../me/service.js';
 import {notifyAdmins} from '../notifications/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
 import {lockPerson} from '../people/queries.js';
-import {describeDeletionCancelled, describeDeletionRequested} from './auditEvents.js';
+import {buildDeletionCancelledEvent, buildDeletionRequestedEvent} from './auditEvents.js';
 import {assertErasable, erasePerson, lockPersonWithOrganisation} from './erasure.js';
 import {buildDeletionRequestedNotification} from './notifications.js';
 import * as queries from './queries.js';
@@ -44,7 +44,7 @@ export function requestDeletion(context) {
     }
     if (orgId) {
       await notifyAdmins(context, db, orgId, buildDeletionRequestedNotification(person));
-      await recordAuditEvent(context, db, describeDeletionRequested(person));
+      await recordAuditEvent(context, db, buildDeletionRequestedEvent(person));
     }
     publishRequestChange(context, db, person);
     return request;
@@ -57,7 +57,7 @@ export function cancelDeletion(context) {
     await lockPersonWithOrganisation(db, actor.id);
     const request = await queries.deleteOpenRequest(db, actor.id);
     if (!request) return;
-    if (actor.orgId) await recordAuditEvent(context, db, describeDeletionCancelled(actor));
+    if (actor.orgId) await recordAuditEvent(context, db, buildDeletionCancelledEvent(actor));
     publishRequestChange(context, db, actor);
   });
 }

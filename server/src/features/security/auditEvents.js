@@ -17,6 +17,6 @@ const DESCRIPTIONS = {
   },
 };
 
-export function describeAuditEvent(action, person) {
+export function buildDecisionEvent(action, person) {
   return {action, subjectPersonId: person.id, descriptions: DESCRIPTIONS[action]};
 }

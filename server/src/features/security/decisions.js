@@ -15,8 +15,8 @@ import {
 import {notifyPeople} from '../notifications/service.js';
 import {findOrganisation} from '../organisations/queries.js';
 import {lockPerson} from '../people/queries.js';
-import {describeAuditEvent} from './auditEvents.js';
-import {describeNotification} from './notifications.js';
+import {buildDecisionEvent} from './auditEvents.js';
+import {buildDecisionNotification} from './notifications.js';
 import {findHeldEnrolment, findWebcam, updateWebcamStatus} from './queries.js';
 
 /** Locks the person whom a decision concerns. Only a sole admin decides about themselves. */
@@ -33,10 +33,10 @@ async function lockEmployee(context, db, personId) {
 }
 
 /** Audits a decision and tells its subject. */
-async function announceDecision(context, db, person, action) {
+async function publishDecision(context, db, person, action) {
   const organisation = await findOrganisation(db, context.actor.orgId);
-  await recordAuditEvent(context, db, describeAuditEvent(action, person));
-  await notifyPeople(context, db, [person.id], describeNotification(action, organisation));
+  await recordAuditEvent(context, db, buildDecisionEvent(action, person));
+  await notifyPeople(context, db, [person.id], buildDecisionNotification(action, organisation));
   publishFaceChange(context, db, {personId: person.id, orgId: organisation.id});
 }
 
@@ -47,7 +47,7 @@ export function unlockFace(context, personId) {
     assertFound(await deleteFaceLock(db, subject), 'person');
     await clearAttemptCounts(db, subject);
     await refreshFaceStatus(context, db, person);
-    await announceDecision(context, db, person, 'face.unlocked');
+    await publishDecision(context, db, person, 'face.unlocked');
   });
 }
 
@@ -71,7 +71,7 @@ export function decideDuplicate(context, enrolmentId, decision) {
     } else {
       await removeEnrolledFace(context, db, person);
     }
-    await announceDecision(context, db, person, `face.duplicate_${decision}`);
+    await publishDecision(context, db, person, `face.duplicate_${decision}`);
   });
 }
 
@@ -81,7 +81,7 @@ export function decideWebcam(context, webcamId, decision) {
     const webcam = assertFound(await findWebcam(db, context.actor.orgId, webcamId), 'webcam');
     const person = await lockEmployee(context, db, webcam.personId);
     const hasChanged = await updateWebcamStatus(db, webcamId, decision);
-    if (hasChanged) await announceDecision(context, db, person, `face.webcam_${decision}`);
+    if (hasChanged) await publishDecision(context, db, person, `face.webcam_${decision}`);
   });
 }
 
@@ -89,7 +89,7 @@ export function resetFace(context, personId) {
   return context.transact(async db => {
     const person = await lockEmployee(context, db, personId);
     await resetEmployeeFace(context, db, person);
-    await announceDecision(context, db, person, 'face.reset');
+    await publishDecision(context, db, person, 'face.reset');
   });
 }
 
@@ -99,6 +99,6 @@ export function refuseResetRequest(context, personId) {
     const {isResetRequested} = await readFaceState(db, {personId, orgId: person.orgId});
     assertFound(isResetRequested, 'reset request');
     await setResetRequestedAt(db, personId, null);
-    await announceDecision(context, db, person, 'face.reset_refused');
+    await publishDecision(context, db, person, 'face.reset_refused');
   });
 }

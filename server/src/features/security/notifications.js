@@ -59,7 +59,7 @@ const TEXT_BUILDERS = {
   }),
 };
 
-export function describeNotification(kind, organisation) {
+export function buildDecisionNotification(kind, organisation) {
   return {
     kind,
     category: 'account',

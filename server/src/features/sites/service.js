@@ -2,11 +2,11 @@ import {assertFound} from '../../platform/database/assertFound.js';
 import {runFeatureHooks} from '../../platform/featureHooks.js';
 import {normaliseTimeZone} from '../../platform/time.js';
 import {recordAuditEvent} from '../audit/service.js';
-import {describeSiteChange} from './auditEvents.js';
+import {buildSiteChangeEvent} from './auditEvents.js';
 import * as queries from './queries.js';
 
 async function recordSiteChange(context, db, change, site) {
-  await recordAuditEvent(context, db, describeSiteChange(change, site));
+  await recordAuditEvent(context, db, buildSiteChangeEvent(change, site));
   context.realtime.publishChange(db, {topics: ['Sites', 'Organisation'], orgId: site.orgId});
 }
 

@@ -3,7 +3,7 @@ const DESCRIPTIONS = {
   unblocked: {en: 'Unblocked a visitor', es: 'Desbloqueó a un visitante'},
 };
 
-export function describeBlockChange(change, {visitorId, reason}) {
+export function buildBlockChangeEvent(change, {visitorId, reason}) {
   return {
     action: `visitor.${change}`,
     descriptions: DESCRIPTIONS[change],

@@ -1,12 +1,12 @@
 import {assertFound} from '../../platform/database/assertFound.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {lockPerson} from '../people/queries.js';
-import {publishVisitorChange} from '../visits/announcements.js';
-import {describeBlockChange} from './auditEvents.js';
+import {publishVisitorChange} from '../visits/visitEvents.js';
+import {buildBlockChangeEvent} from './auditEvents.js';
 import {deleteBlock, insertBlock, selectBlockPage} from './blockQueries.js';
 
 async function recordBlockChange(context, db, change, block) {
-  await recordAuditEvent(context, db, describeBlockChange(change, block));
+  await recordAuditEvent(context, db, buildBlockChangeEvent(change, block));
   await publishVisitorChange(context, db, block.visitorId);
   context.realtime.publishChange(db, {topics: ['Security', 'Visits'], orgId: context.actor.orgId});
 }

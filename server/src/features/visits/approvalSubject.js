@@ -4,7 +4,7 @@ import {formatZonedTimestamp} from '../../platform/time.js';
 import {checkVisitorId, checkVisitorIds} from '../govIds/idStatus.js';
 import {deleteReviewWithoutPendingVisit} from '../govIds/reviewQueries.js';
 import {isVisitorBlocked} from '../visitors/blockQueries.js';
-import {notifyHost, notifyVisitor, publishVisitChange} from './announcements.js';
+import {notifyHost, notifyVisitor, publishVisitChange} from './visitEvents.js';
 import {describeVisitForStaff} from './describeVisitDetail.js';
 import {findVisit, listVisitsById, lockVisit, recordApprovedId, updateVisit} from './queries.js';
 

@@ -6,7 +6,7 @@ const VERBS = {
   checked_out: {en: 'Checked out the visitor', es: 'Registró la salida del visitante'},
 };
 
-export function describeVisitAction(action, visit) {
+export function buildVisitActionEvent(action, visit) {
   const getDescription = language =>
     `${VERBS[action][language]} (${visit.siteName}, ${formatVisitTime(visit, language)})`;
   return {

@@ -4,7 +4,7 @@ import {assertFound} from '../../platform/database/assertFound.js';
 import {shareLockOrganisation} from '../organisations/shareLockOrganisation.js';
 import {findPerson, lockPerson} from '../people/queries.js';
 import {isVisitorBlocked} from '../visitors/blockQueries.js';
-import {emailVisitor, notifyHost} from './announcements.js';
+import {emailVisitor, notifyHost} from './visitEvents.js';
 import {shareLockActiveSite} from './bookingQueries.js';
 import {describeVisitDetail} from './describeVisitDetail.js';
 import {createQrToken} from './qrPayload.js';

@@ -1,7 +1,7 @@
 import {assertVisitCancellable} from '@portico/domain/visits';
 import {recordAuditEvent} from '../audit/service.js';
-import {emailVisitor, notifyHost, notifyVisitor, notifyVisitorOfClosure} from './announcements.js';
-import {describeVisitAction} from './auditEvents.js';
+import {emailVisitor, notifyHost, notifyVisitor, notifyVisitorOfClosure} from './visitEvents.js';
+import {buildVisitActionEvent} from './auditEvents.js';
 import {describeVisit} from './describeVisit.js';
 import {listUpcomingVisits} from './queries.js';
 import {finishVisit} from './transitions.js';
@@ -34,7 +34,7 @@ export function cancelVisit(context, visitId) {
 
     const cancelReason = isVisitor ? 'visitor' : 'organisation';
     const visit = await applyCancellation(context, db, lockedVisit, cancelReason);
-    if (!isVisitor) await recordAuditEvent(context, db, describeVisitAction('cancelled', visit));
+    if (!isVisitor) await recordAuditEvent(context, db, buildVisitActionEvent('cancelled', visit));
     return describeVisit(context, visit);
   });
 }

@@ -15,6 +15,7 @@ import {
   getVisit,
   VISIT_START,
 } from '../../../../test/factories/visits.js';
+import {deleteEmployee} from '../../../../test/factories/privacy.js';
 import {getErrorOutcome, unwrapBody} from '../../../../test/support/apiClient.js';
 import {setUpTestServer} from '../../../../test/support/setUpTestServer.js';
 
@@ -90,10 +91,7 @@ describe.each([
   {
     cause: 'the host is deleted',
     cancelReason: 'host_unavailable',
-    async act({admin, host}) {
-      const request = await unwrapBody(host.api.post('/me/deletion-request'));
-      await admin.api.post(`/deletion-requests/${request.id}/confirm`);
-    },
+    act: ({admin, host}) => deleteEmployee(admin, host),
   },
   {
     cause: 'the site is archived',

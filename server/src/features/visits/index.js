@@ -1,4 +1,4 @@
-import {publishVisitorChange} from './announcements.js';
+import {publishVisitorChange} from './visitEvents.js';
 import {approvalSubject} from './approvalSubject.js';
 import {cancelUpcomingVisits} from './cancellation.js';
 import {jobs} from './jobs.js';

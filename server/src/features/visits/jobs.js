@@ -1,5 +1,5 @@
 import {getVisitStatus} from '@portico/domain/visits';
-import {notifyVisitor} from './announcements.js';
+import {notifyVisitor} from './visitEvents.js';
 import {listEndedOpenVisits} from './queries.js';
 import {finishVisit} from './transitions.js';
 import {lockVisitorAndVisit} from './visitAccess.js';

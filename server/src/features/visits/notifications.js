@@ -1,7 +1,7 @@
 import {formatVisitTime, OUTCOME_TEXTS} from './visitTexts.js';
 
 /** It does not name the host, so that it outlives the host's deletion. */
-export function describeVisitorNotification(visit, outcome) {
+export function buildVisitorNotification(visit, outcome) {
   const getText = language => ({
     title: OUTCOME_TEXTS[outcome][language].title,
     body: `${visit.organisationName} · ${formatVisitTime(visit, language)}`,
@@ -15,7 +15,7 @@ export function describeVisitorNotification(visit, outcome) {
   };
 }
 
-export function describeHostNotification(visit, outcome) {
+export function buildHostNotification(visit, outcome) {
   const getText = language => ({
     title: OUTCOME_TEXTS[outcome][language].title,
     body: `${visit.visitorName} · ${formatVisitTime(visit, language)}`,

@@ -1,7 +1,7 @@
 import {assertVisitClosable, assertVisitorOnSite} from '@portico/domain/visits';
 import {recordAuditEvent} from '../audit/service.js';
-import {publishVisitChange} from './announcements.js';
-import {describeVisitAction} from './auditEvents.js';
+import {publishVisitChange} from './visitEvents.js';
+import {buildVisitActionEvent} from './auditEvents.js';
 import {describeVisit} from './describeVisit.js';
 import {updateVisit} from './queries.js';
 import {finishVisit} from './transitions.js';
@@ -27,7 +27,7 @@ export function checkOutVisit(context, visitId) {
 
     const visit = await updateVisit(db, lockedVisit, {checkedOutAt: clock.now()});
     if (actor.id !== visit.visitorId) {
-      await recordAuditEvent(context, db, describeVisitAction('checked_out', visit));
+      await recordAuditEvent(context, db, buildVisitActionEvent('checked_out', visit));
     }
     publishVisitChange(context, db, visit);
     return describeVisit(context, visit);
@@ -45,7 +45,7 @@ export function closeVisit(context, visitId) {
       status: 'completed',
       checkedOutAt: lockedVisit.checkedOutAt ?? clock.now(),
     });
-    await recordAuditEvent(context, db, describeVisitAction('closed', visit));
+    await recordAuditEvent(context, db, buildVisitActionEvent('closed', visit));
     return describeVisit(context, visit);
   });
 }

@@ -1,4 +1,4 @@
-import {notifyVisitor, publishVisitChange} from './announcements.js';
+import {notifyVisitor, publishVisitChange} from './visitEvents.js';
 import {listUpcomingVisits, lockVisit, updateVisit} from './queries.js';
 import {restartApproval} from './transitions.js';
 

@@ -1,7 +1,7 @@
 import {startApproval, withdrawApproval} from '../approvals/service.js';
 import {deleteReviewWithoutPendingVisit} from '../govIds/reviewQueries.js';
 import {openIdReview} from '../govIds/reviewService.js';
-import {publishVisitChange} from './announcements.js';
+import {publishVisitChange} from './visitEvents.js';
 import {createQrToken} from './qrPayload.js';
 import {updateVisit} from './queries.js';
 

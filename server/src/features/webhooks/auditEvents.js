@@ -4,7 +4,7 @@ const VERBS = {
   deleted: {en: 'Deleted', es: 'Eliminó'},
 };
 
-export function describeWebhookAction(action, {url}) {
+export function buildWebhookActionEvent(action, {url}) {
   // The path and query can hold the receiver's own secret.
   const {host} = new URL(url);
   return {

@@ -6,7 +6,7 @@ import {createFieldError} from '@portico/domain/validation';
 import {assertFound} from '../../platform/database/assertFound.js';
 import {recordAuditEvent} from '../audit/service.js';
 import {lockOrganisation} from '../organisations/queries.js';
-import {describeWebhookAction} from './auditEvents.js';
+import {buildWebhookActionEvent} from './auditEvents.js';
 import {selectDeliveryPage} from './deliveryQueries.js';
 import {enqueueDeliveries} from './events.js';
 import {deleteWebhook, findWebhook, insertWebhook, selectWebhooks} from './queries.js';
@@ -49,7 +49,7 @@ export function createWebhook(context, {url, eventTypes}) {
       encryptedSecret: context.encryption.encrypt(secret),
       createdAt: context.clock.now(),
     });
-    await recordAuditEvent(context, db, describeWebhookAction('created', webhook));
+    await recordAuditEvent(context, db, buildWebhookActionEvent('created', webhook));
     return {...webhook, secret};
   });
 }
@@ -57,7 +57,7 @@ export function createWebhook(context, {url, eventTypes}) {
 export function removeWebhook(context, webhookId) {
   return context.transact(async db => {
     const webhook = assertFound(await deleteWebhook(db, context.actor.orgId, webhookId), 'webhook');
-    await recordAuditEvent(context, db, describeWebhookAction('deleted', webhook));
+    await recordAuditEvent(context, db, buildWebhookActionEvent('deleted', webhook));
   });
 }
 
@@ -66,7 +66,7 @@ export function sendTestEvent(context, webhookId) {
     const webhook = assertFound(await findWebhook(db, context.actor.orgId, webhookId), 'webhook');
     const event = {type: WEBHOOK_TEST_EVENT_TYPE, data: {}};
     const [delivery] = await enqueueDeliveries(context, db, [webhookId], event);
-    await recordAuditEvent(context, db, describeWebhookAction('tested', webhook));
+    await recordAuditEvent(context, db, buildWebhookActionEvent('tested', webhook));
     return delivery;
   });
 }

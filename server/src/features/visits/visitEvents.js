@@ -1,7 +1,7 @@
 import {publishApprovalChange} from '../approvals/assignmentService.js';
 import {findLatestApproval} from '../approvals/queries.js';
 import {notifyPeople} from '../notifications/service.js';
-import {describeHostNotification, describeVisitorNotification} from './notifications.js';
+import {buildHostNotification, buildVisitorNotification} from './notifications.js';
 import {listUpcomingVisits} from './queries.js';
 import {VISIT_EMAIL_JOB} from './visitEmail.js';
 
@@ -27,13 +27,13 @@ export async function emailVisitor({jobs}, db, visit, outcome) {
 /** Reports an outcome that someone else caused, by email and in the visitor's inbox. */
 export async function notifyVisitor(context, db, visit, outcome) {
   await emailVisitor(context, db, visit, outcome);
-  await notifyPeople(context, db, [visit.visitorId], describeVisitorNotification(visit, outcome));
+  await notifyPeople(context, db, [visit.visitorId], buildVisitorNotification(visit, outcome));
 }
 
 /** The visit is deleted before a job could read it, so the notification's own text is emailed. */
 export async function notifyVisitorOfClosure(context, db, visit) {
   await notifyPeople(context, db, [visit.visitorId], {
-    ...describeVisitorNotification(visit, 'cancelled'),
+    ...buildVisitorNotification(visit, 'cancelled'),
     target: null,
     hasOwnEmail: false,
   });
@@ -42,5 +42,5 @@ export async function notifyVisitorOfClosure(context, db, visit) {
 /** Tells the host of an outcome, unless the host caused it. */
 export async function notifyHost(context, db, visit, outcome) {
   if (context.actor?.id === visit.hostId) return;
-  await notifyPeople(context, db, [visit.hostId], describeHostNotification(visit, outcome));
+  await notifyPeople(context, db, [visit.hostId], buildHostNotification(visit, outcome));
 }

@@ -21,7 +21,7 @@ export function useEmployeeDetail(employeeId) {
   const [deactivate] = employeesApi.useDeactivateEmployeeMutation();
   const [reactivate] = employeesApi.useReactivateEmployeeMutation();
   const faceReset = useFaceReset();
-  const employee = query.data;
+  const employee = query.currentData;
   const change = employee?.active ? 'deactivate' : 'reactivate';
   const names = {name: employee?.name};
 
@@ -41,7 +41,7 @@ export function useEmployeeDetail(employeeId) {
   });
 
   return {
-    query,
+    query: {...query, data: employee},
     employee: employee && describeEmployee(employee),
     details: employee ? listDetails(employee, t) : [],
     attendanceRow: {

@@ -44,7 +44,7 @@ function useKioskConfirmation(actionName, mutate) {
  */
 export function useKioskAdmin() {
   const {t} = useTranslation();
-  const {sites, isLoading: areSitesLoading} = useSiteOptions();
+  const {isEmpty: needsSite} = useSiteOptions();
   const [editor, setEditor] = useState(null);
   const [pairing, setPairing] = useState(null);
   const [renewPairingCode] = gateApi.useRenewPairingCodeMutation();
@@ -82,7 +82,7 @@ export function useKioskAdmin() {
 
   return {
     list,
-    needsSite: !areSitesLoading && sites.length === 0,
+    needsSite,
     listActions,
     revocation,
     removal,

@@ -18,8 +18,8 @@ export function useRegularisationDetail(requestId) {
     successMessage: t('regularisation.cancel.done'),
   });
   return {
-    query,
-    canCancel: query.data?.status === 'pending',
+    query: {...query, data: query.currentData},
+    canCancel: query.currentData?.status === 'pending',
     cancellation,
   };
 }

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {createAxiosError, createTestClient, EMPLOYEE} from '../../test/createTestClient.js';
+import {getAccountStage} from './accountStage.js';
 import {
-  getAccountStage,
   selectAccountStage,
   selectDeviceId,
   selectKioskSession,

@@ -20,6 +20,6 @@ export function useSiteOptions(emptyLabel) {
   return {
     sites: list.items,
     options: [...emptyOptions, ...siteOptions],
-    isLoading: list.isLoading,
+    isEmpty: list.isEmpty,
   };
 }

@@ -10,7 +10,6 @@ async function createOrganisation() {
 
 async function createSite() {
   await pressButton('Add a site');
-  await pressButton('Add site');
   await typeInto('Site name', 'North Office');
   await pressButton('Use my location');
   await pressButton('Add site');
@@ -35,6 +34,7 @@ test('acceptance check 1: a fresh install creates an organisation, a site and an
   expect(screen.getByText(code)).toBeOnTheScreen();
 
   await createSite();
+  await pressButton(/^Add a site/);
   expect(screen.getByRole('button', {name: 'North Office'})).toBeOnTheScreen();
 
   await pressButton('Back');

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {DetailSkeleton, Notice, QueryView, Screen, StackHeader} from '../../components/index.js';
 import {ApprovalProgress} from './ApprovalProgress.js';
 import {DecisionButtons} from './DecisionButtons.js';
+import {NextRequestButton} from './NextRequestButton.js';
 import {RequestDetails} from './RequestDetails.js';
 
 export function ApprovalDetailScreen({route}) {
@@ -10,11 +11,16 @@ export function ApprovalDetailScreen({route}) {
   const {subject, id} = route.params;
   const query = approvalsApi.useGetApprovalQuery({subject, id});
   const detail = query.currentData;
+  const footer = detail?.canDecide ? (
+    <DecisionButtons detail={detail} />
+  ) : (
+    <NextRequestButton subject={subject} currentId={id} />
+  );
 
   return (
     <Screen
       header={<StackHeader title={t([`approvals.requestTitles.${subject}`, 'approvals.title'])} />}
-      footer={detail?.canDecide && <DecisionButtons detail={detail} />}
+      footer={detail && footer}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<DetailSkeleton />}>

@@ -129,6 +129,38 @@ describe('detail', () => {
     expect(await screen.findByText('This request was rejected.')).toBeVisible();
   });
 
+  test('continues to the next waiting request after a decision', async () => {
+    const {manager, employee} = await createTeam(server);
+    const {id} = await createLeaveRequest(employee);
+    await createLeaveRequest(employee, {from: '2027-03-22', reason: 'Dentist'});
+    const params = {subject: 'leave', id};
+    await renderApp({server, person: manager, screen: 'ApprovalDetail', params});
+    await pressButton('Approve');
+
+    await pressButton('Next request');
+
+    expect(await screen.findByText('Dentist')).toBeVisible();
+  });
+
+  test('returns to the inbox after the last decision', async () => {
+    await openLeaveRequest();
+    await pressButton('Approve');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('All caught up')).toBeVisible();
+  });
+
+  test('offers no retry for a request that does not exist', async () => {
+    const {manager} = await createTeam(server);
+    const params = {subject: 'leave', id: server.createId()};
+
+    await renderApp({server, person: manager, screen: 'ApprovalDetail', params});
+
+    await screen.findByText(/^We couldn’t find that/);
+    expect(screen.queryByRole('button', {name: 'Try again'})).not.toBeOnTheScreen();
+  });
+
   test('tells a colleague that the request is not theirs', async () => {
     const {employee, pendingRequest} = await createTeamWithLeave(server);
 

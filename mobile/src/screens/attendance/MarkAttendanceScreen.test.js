@@ -9,6 +9,7 @@ import {
 import {
   createConsentingEmployee,
   createEnrolledEmployee,
+  enrolFace,
   FACE_RESULTS,
 } from '../../../../test/factories/face.js';
 import {TIMEOUT_ERROR} from '../../../../test/fakeServer/axiosAdapter.js';
@@ -51,6 +52,16 @@ describe('before the camera opens', () => {
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+  });
+
+  test('leads an admin without a site to the site form', async () => {
+    const server = createFakeServer();
+    const {admin} = await createOrganisation(server, {hasSite: false});
+    await renderApp({server, person: await enrolFace(admin), screen: 'MarkAttendance'});
+
+    await pressButton('Add site');
+
+    expect(screen.getByLabelText('Site name')).toBeOnTheScreen();
   });
 
   test('leads to the settings when location access is denied', async () => {

@@ -17,7 +17,7 @@ export function KiosksScreen({navigation}) {
   const kioskAdmin = useKioskAdmin();
   const {list} = kioskAdmin;
   const mainAction = kioskAdmin.needsSite
-    ? {label: t('gate.kiosks.needsSite'), onPress: () => navigation.navigate('Sites')}
+    ? {label: t('gate.kiosks.needsSite'), onPress: () => navigation.navigate('SiteForm')}
     : {label: t('gate.kiosks.add'), onPress: kioskAdmin.openEditor};
 
   return (

@@ -16,6 +16,11 @@ export function SetupSteps({setup}) {
   const styles = useStyles(createStyles);
   const {query, steps, isComplete, doneFraction, progressText} = setup;
 
+  function openStep({screen, isDone}) {
+    // Without a site, the list would hold nothing but a button to the form.
+    navigation.navigate(screen === 'Sites' && !isDone ? 'SiteForm' : screen);
+  }
+
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={steps.length} />}>
       {() => (
@@ -28,7 +33,7 @@ export function SetupSteps({setup}) {
               accessibilityLabel={progressText}
             />
           </Column>
-          {steps.map(({key, screen, icon, tone, title, subtitle, chip}) => (
+          {steps.map(({key, screen, isDone, icon, tone, title, subtitle, chip}) => (
             <ListRow
               key={key}
               icon={icon}
@@ -36,7 +41,7 @@ export function SetupSteps({setup}) {
               title={title}
               subtitle={subtitle}
               chip={chip}
-              onPress={() => navigation.navigate(screen)}
+              onPress={() => openStep({screen, isDone})}
             />
           ))}
         </ListCard>

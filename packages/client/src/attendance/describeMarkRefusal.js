@@ -23,6 +23,7 @@ function describeAttendanceRefusal(t, {code, details}) {
   const key = `attendance.mark.refusals.${hasNoSite ? 'NO_SITE' : code}`;
   return {
     code,
+    hasNoSite,
     status: 'failure',
     illustration: REFUSAL_ILLUSTRATIONS[code],
     title: t(`${key}.title`),

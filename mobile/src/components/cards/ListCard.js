@@ -3,10 +3,10 @@ import {useStyles} from '../../theme/index.js';
 import {Divider} from '../layout/Divider.js';
 import {Card} from './Card.js';
 
-export function ListCard({children, style}) {
+export function ListCard({children}) {
   const styles = useStyles(createStyles);
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

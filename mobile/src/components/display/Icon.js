@@ -1,9 +1,7 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {useTheme} from '../../theme/index.js';
 
-export function Icon({name, size = 24, color = 'text', style}) {
+export function Icon({name, size = 24, color = 'text'}) {
   const {colors} = useTheme();
-  return (
-    <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />
-  );
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }

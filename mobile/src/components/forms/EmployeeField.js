@@ -6,7 +6,7 @@ import {PickerButton} from '../inputs/PickerButton.js';
 import {EmployeePickerSheet} from '../sheets/EmployeePickerSheet.js';
 
 /** The field's value is an employee id or null. `selectedName` names the initial value. */
-export function EmployeeField({form, name, label, hint, placeholder, selectedName, excludedIds}) {
+export function EmployeeField({form, name, label, placeholder, selectedName, excludedIds}) {
   const {t} = useTranslation();
   const sheet = useDisclosure();
   const [pickedName, setPickedName] = useState(selectedName);
@@ -30,7 +30,7 @@ export function EmployeeField({form, name, label, hint, placeholder, selectedNam
         placeholder={placeholder ?? t('common.select')}
         icon="account-search-outline"
         error={error}
-        hint={hint}
+
         onPress={sheet.open}
       />
       <EmployeePickerSheet

@@ -11,7 +11,7 @@ const LEADING_BUTTONS = {
   close: {icon: 'close', labelKey: 'common.close'},
 };
 
-export function StackHeader({title, subtitle, leading = 'back', onBack, trailing, color}) {
+export function StackHeader({title, subtitle, leading = 'back', trailing, color}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -24,7 +24,7 @@ export function StackHeader({title, subtitle, leading = 'back', onBack, trailing
           icon={leadingButton.icon}
           color={color}
           accessibilityLabel={t(leadingButton.labelKey)}
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
           style={styles.leadingButton}
         />
       )}

@@ -5,10 +5,10 @@ import {Column} from '../layout/Column.js';
 import {Row} from '../layout/Row.js';
 
 /** Puts a label above a control, and its error or hint below. */
-export function FieldFrame({label, error, hint, style, children}) {
+export function FieldFrame({label, error, hint, children}) {
   useAnnouncement(error);
   return (
-    <Column gap="xs" style={style}>
+    <Column gap="xs">
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (

@@ -16,7 +16,7 @@ export function PagedList({
   renderItem,
   emptyState,
   header,
-  getKey = getId,
+
   isGrouped = true,
 }) {
   const styles = useStyles(createStyles);
@@ -39,7 +39,7 @@ export function PagedList({
   return (
     <FlatList
       data={list.items}
-      keyExtractor={getKey}
+      keyExtractor={getId}
       renderItem={renderRow}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.placeholder}>{renderPlaceholder()}</View>}

@@ -5,7 +5,9 @@ import lottie from 'lottie-web/build/player/esm/lottie_light.min.js';
 import {useEffect, useRef} from 'react';
 import {useColors} from '../display/useColors.js';
 
-export function ResultAnimation({status, size = 180}) {
+const SIZE = 180;
+
+export function ResultAnimation({status}) {
   const containerRef = useRef(null);
   const colors = useColors();
   const prefersReducedMotion = useReducedMotion(undefined, {getInitialValueInEffect: false});
@@ -21,5 +23,5 @@ export function ResultAnimation({status, size = 180}) {
     return () => animation.destroy();
   }, [status, colors, prefersReducedMotion]);
 
-  return <div ref={containerRef} style={{width: size, height: size}} aria-hidden="true" />;
+  return <div ref={containerRef} style={{width: SIZE, height: SIZE}} aria-hidden="true" />;
 }

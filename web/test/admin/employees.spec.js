@@ -139,6 +139,15 @@ test('shows an error for another organisation’s employee', async ({page, serve
   await checkPage(page, 'employee-not-found');
 });
 
+test('offers no retry for an employee who is not found', async ({page, server, signIn}) => {
+  const {admin: stranger} = await createOrganisation(server);
+
+  await signIn(organisation.admin, `/admin/employees/${stranger.id}`);
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeHidden();
+});
+
 test('resets an enrolled face', async ({page, server, signIn}) => {
   const employee = await createEnrolledEmployee(server, organisation, {name: LONG_NAME});
   await signIn(organisation.admin, `/admin/employees/${employee.id}`);

@@ -29,6 +29,17 @@ test('the form opens from a faulty day and says when it ends overnight', async (
   await checkPage(page, 'regularise-form');
 });
 
+test('closing the form returns the focus to its button', async ({page, server, signIn}) => {
+  const {employee} = await createAttendanceHistory(server);
+  await signIn(employee, '/attendance');
+  const regulariseButton = page.getByRole('button', {name: 'Regularise Wed 10 Mar'});
+  await regulariseButton.click();
+
+  await pressDialogButton(page, 'Cancel');
+
+  await expect(regulariseButton).toBeFocused();
+});
+
 test('a sent request replaces its suggestion', async ({page, server, signIn}) => {
   const {employee} = await createAttendanceHistory(server);
   await signIn(employee, '/regularisations');

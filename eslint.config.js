@@ -48,7 +48,10 @@ export default [
   {files: ['packages/**', 'mobile/**'], languageOptions: {globals: globals['shared-node-browser']}},
   {files: ['web/**'], languageOptions: {globals: globals.browser}},
   {files: ['mobile/**'], languageOptions: {globals: {require: 'readonly'}}},
-  {files: ['mobile/**/*.test.js', 'mobile/test/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: ['mobile/**/*.test.js', 'mobile/{test,bench}/**'],
+    languageOptions: {globals: globals.jest},
+  },
   {
     files: ['{mobile,web,packages/client}/**/*.{js,jsx}'],
     ignores: ['web/test/**'],

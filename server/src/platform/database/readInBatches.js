@@ -1,7 +1,7 @@
 import {convertToCamelCase} from './database.js';
 
 // Small enough that handling one batch does not delay other requests.
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 200;
 
 /** Yields `{columnNames, rows}`, with rows as arrays, at least once. Holds one connection. */
 export async function* readInBatches(pool, {sql, values}) {

@@ -1,7 +1,7 @@
 import {createOrganisation} from '../../../test/factories/accounts.js';
 import {createLocation, markAttendance, recordShift} from '../../../test/factories/attendance.js';
 import {createAttendanceHistory} from '../../../test/factories/attendanceHistory.js';
-import {createEnrolledEmployee} from '../../../test/factories/face.js';
+import {createEnrolledEmployee, enrolFace} from '../../../test/factories/face.js';
 import {createApprovedVisit} from '../../../test/factories/visits.js';
 import {CAPTURE_TIMEOUT_MS, installCamera} from '../support/camera.js';
 import {checkPage, expect, setLocation, test, waitForSocket} from '../support/index.js';
@@ -66,4 +66,20 @@ test('Mark Attendance says how to allow a denied location', async ({page, server
 
   await expect(page.getByText('next to the address bar')).toBeVisible();
   await checkPage(page, 'mark-denied');
+});
+
+test('Mark Attendance offers an admin without a site to add one', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const {admin} = await createOrganisation(server, {hasSite: false});
+  await enrolFace(admin);
+  await setLocation(page, createLocation());
+  await signIn(admin);
+  await page.getByRole('link', {name: 'Mark Attendance'}).click();
+
+  await page.getByRole('link', {name: 'Add site'}).click();
+
+  await expect(page).toHaveURL(/admin\/sites/);
 });

@@ -76,7 +76,7 @@ test('adds a spoof to the open list', async ({page, server, signIn}) => {
 test('unlocks an employee', async ({page, server, signIn}) => {
   await lockFace(server, employee);
   await signIn(organisation.admin, '/admin/security');
-  await page.getByRole('tab', {name: 'Locked 1'}).click();
+  await page.getByRole('tab', {name: 'Locked faces 1'}).click();
 
   await decideItem(page, {pageName: 'security-locks', label: 'Unlock', personName: employee.name});
 

@@ -52,7 +52,7 @@ export function OverviewScreen({navigation}) {
           onChange={setSiteId}
         />
       )}
-      <QueryView query={query} skeleton={<OverviewSkeleton />}>
+      <QueryView query={{...query, refetch: refresh}} skeleton={<OverviewSkeleton />}>
         {() => (
           <>
             <Row align="stretch" isWrapping>

@@ -9,6 +9,7 @@ import {
   PageIntro,
   Screen,
 } from '../../components/index.js';
+import {useIsNarrow} from '../../hooks/useIsNarrow.js';
 import {OnboardingHeader} from './OnboardingHeader.js';
 
 const ILLUSTRATIONS = {visitor: 'visits', organisation: 'organisation'};
@@ -18,6 +19,7 @@ export function ChoosePathScreen({navigation}) {
   const {email} = usePerson();
   const {refetch} = useMeQuery();
   const choices = usePathChoices();
+  const isNarrow = useIsNarrow();
 
   return (
     <Screen header={<OnboardingHeader />} onRefresh={refetch} isCentred>
@@ -27,7 +29,7 @@ export function ChoosePathScreen({navigation}) {
           <ListRow
             accessibilityLabel={title}
             accessibilityHint={subtitle}
-            leading={<Illustration name={ILLUSTRATIONS[key]} width={96} />}
+            leading={<Illustration name={ILLUSTRATIONS[key]} width={isNarrow ? 60 : 96} />}
             title={title}
             subtitle={subtitle}
             onPress={() => navigation.navigate(screen)}

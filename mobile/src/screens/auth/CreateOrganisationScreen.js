@@ -2,7 +2,7 @@ import {useCreateOrganisationForm} from '@portico/client/organisation';
 import {useTranslation} from 'react-i18next';
 import {
   DiscardGuard,
-  FormError,
+  FormErrorSummary,
   PageIntro,
   Screen,
   StackHeader,
@@ -15,16 +15,19 @@ export function CreateOrganisationScreen() {
   const {t} = useTranslation();
   const form = useCreateOrganisationForm();
 
+  const footer = (
+    <>
+      <FormErrorSummary form={form} />
+      <SubmitButton form={form} label={t('organisation.create.submit')} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={<SubmitButton form={form} label={t('organisation.create.submit')} />}
-    >
+    <Screen header={<StackHeader />} footer={footer}>
       <PageIntro
         title={t('organisation.create.title')}
         message={t('organisation.create.message')}
       />
-      <FormError form={form} />
       <TextField
         form={form}
         name="name"

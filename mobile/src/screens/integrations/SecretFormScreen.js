@@ -5,7 +5,7 @@ import {
   Card,
   CopyField,
   DiscardGuard,
-  FormError,
+  FormErrorSummary,
   Notice,
   PageIntro,
   Screen,
@@ -31,14 +31,17 @@ export function SecretFormScreen({title, description, form, secret, children}) {
     );
   }
 
+  const footer = (
+    <>
+      <FormErrorSummary form={form} />
+      <SubmitButton form={form} label={title} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader title={title} />}
-      footer={<SubmitButton form={form} label={title} />}
-    >
+    <Screen header={<StackHeader title={title} />} footer={footer}>
       <Text color="textSecondary">{description}</Text>
       {children}
-      <FormError form={form} />
       <DiscardGuard form={form} />
     </Screen>
   );

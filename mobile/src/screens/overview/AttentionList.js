@@ -5,18 +5,7 @@ import {ListCard, ListRow, SectionHeader} from '../../components/index.js';
 export function AttentionList({items}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  if (items.length === 0) {
-    return (
-      <ListCard>
-        <ListRow
-          icon="shield-check-outline"
-          tone="success"
-          title={t('overview.allClear')}
-          subtitle={t('overview.allClearMessage')}
-        />
-      </ListCard>
-    );
-  }
+  if (items.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('overview.attention')} />

@@ -6,7 +6,7 @@ import {
   FieldFrame,
   FieldRow,
   FilterChips,
-  FormError,
+  FormErrorSummary,
   Notice,
   Screen,
   SiteField,
@@ -22,7 +22,7 @@ export function ExportsScreen() {
 
   const footer = (
     <>
-      <FormError form={form} />
+      <FormErrorSummary form={form} />
       <SubmitButton form={form} label={t('dataExports.submit')} icon="export-variant" />
     </>
   );

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Image} from 'react-native';
+import {Image, View} from 'react-native';
 import {
   Button,
   Card,
@@ -51,16 +51,18 @@ export function IdScanField({label, field}) {
     </Card>
   );
   return (
-    <FieldFrame label={label} error={field.error}>
-      {isCameraDenied && (
-        <Notice
-          tone="warning"
-          icon="camera-off-outline"
-          message={t('govId.scan.cameraMessage')}
-          action={{label: t('common.openSettings'), onPress: openSystemSettings}}
-        />
-      )}
-      {preview ?? scanTarget}
+    <View>
+      <FieldFrame label={label} error={field.error}>
+        {isCameraDenied && (
+          <Notice
+            tone="warning"
+            icon="camera-off-outline"
+            message={t('govId.scan.cameraMessage')}
+            action={{label: t('common.openSettings'), onPress: openSystemSettings}}
+          />
+        )}
+        {preview ?? scanTarget}
+      </FieldFrame>
       <Button
         label={t('govId.scan.chooseFile')}
         accessibilityLabel={`${t('govId.scan.chooseFile')}: ${label}`}
@@ -69,7 +71,7 @@ export function IdScanField({label, field}) {
         isCompact
         onPress={choosePhoto}
       />
-    </FieldFrame>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import {useKioskPairingForm} from '@portico/client/kiosk';
 import {useTranslation} from 'react-i18next';
 import {
-  FormError,
+  FormErrorSummary,
   Notice,
   PageIntro,
   Screen,
@@ -14,11 +14,15 @@ import {PinFields} from './PinFields.js';
 export function KioskPairingScreen({route}) {
   const {t} = useTranslation();
   const form = useKioskPairingForm();
+  const footer = (
+    <>
+      <FormErrorSummary form={form} />
+      <SubmitButton form={form} label={t('kiosk.pairing.submit')} />
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={<SubmitButton form={form} label={t('kiosk.pairing.submit')} />}
-    >
+    <Screen header={<StackHeader />} footer={footer}>
       <PageIntro title={t('kiosk.pairing.title')} message={t('kiosk.pairing.message')} />
       {route.params?.wasRevoked && (
         <Notice
@@ -37,7 +41,6 @@ export function KioskPairingScreen({route}) {
         autoCorrect={false}
       />
       <PinFields form={form} />
-      <FormError form={form} />
     </Screen>
   );
 }

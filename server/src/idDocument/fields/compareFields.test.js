@@ -150,6 +150,14 @@ describe('name in the machine-readable zone', () => {
     },
   );
 
+  test('refuses a surname without the initial that most readings dropped', () => {
+    const mrzReadings = ['KAFOR', 'OKAFOR', 'KAFOR'].flatMap(surname =>
+      createPassportMrz({surname}),
+    );
+
+    expect(compareWithPage({fullName: 'Daniel Kafor'}, {mrzReadings}).nameMatches).toBe(false);
+  });
+
   test('uses the printed name where OCR dropped a letter of the zone', () => {
     const page = {printedTexts: ['OKAFOR'], mrzReadings: createPassportMrz({surname: 'OKAFR'})};
 

@@ -8,7 +8,7 @@ const FILLER_MISREADINGS = ['K', 'C'];
 
 /** Whether OCR often turns `word` into `reading`, which is one edit away, but seldom the reverse. */
 function isOneWayError(word, reading) {
-  if (reading.length < word.length) return word[0] === reading[0] && word.at(-1) === reading.at(-1);
+  if (reading.length < word.length) return true;
   const index = [...word].findIndex((letter, letterIndex) => letter !== reading[letterIndex]);
   return (
     word.length === reading.length && ONE_WAY_SUBSTITUTIONS.includes(word[index] + reading[index])

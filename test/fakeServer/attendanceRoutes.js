@@ -1,5 +1,5 @@
 import {
-  addCalendarDays,
+  addDays,
   applyPunch,
   findCurrentRecord,
   findPreviousShift,
@@ -85,7 +85,7 @@ function registerHistoryRoutes(fake) {
   fake.addRoute('GET /attendance/today', 'employee', ({actor}) => {
     const today = getToday();
     const recentDays = listDays(fake, actor, {
-      from: addCalendarDays(today, 1 - RECENT_DAY_COUNT),
+      from: addDays(today, 1 - RECENT_DAY_COUNT),
       to: today,
     });
     const record = findCurrentRecord({records: recentDays.flatMap(day => day.record ?? []), today});

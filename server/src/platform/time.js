@@ -3,7 +3,7 @@ import {createFieldError, DATE_FORMAT} from '@portico/domain/validation';
 import moment from 'moment-timezone';
 import {LOCALES} from './locales.js';
 
-export {addCalendarDays as addDays} from '@portico/domain/attendance';
+export {addDays} from '@portico/domain/attendance';
 
 export function listTimeZones() {
   const regionalZones = moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code));

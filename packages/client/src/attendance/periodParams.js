@@ -1,4 +1,4 @@
-import {addCalendarDays} from '@portico/domain/attendance';
+import {addDays} from '@portico/domain/attendance';
 import {dateField, monthField} from '@portico/domain/validation';
 import {formatRelativeDay, getCurrentMonth, getToday} from '../format/index.js';
 import {i18n} from '../i18n/index.js';
@@ -23,7 +23,7 @@ export function getDaySwitcherProps(date, onChange) {
     label: formatRelativeDay(date),
     previousLabel: i18n.t('attendance.previousDay'),
     nextLabel: i18n.t('attendance.nextDay'),
-    onPrevious: () => onChange(addCalendarDays(date, -1)),
-    onNext: date < getToday() ? () => onChange(addCalendarDays(date, 1)) : undefined,
+    onPrevious: () => onChange(addDays(date, -1)),
+    onNext: date < getToday() ? () => onChange(addDays(date, 1)) : undefined,
   };
 }

@@ -1,4 +1,4 @@
-import {addCalendarDays, countWorkedMinutes, isOvernightShift} from '@portico/domain/attendance';
+import {addDays, countWorkedMinutes, isOvernightShift} from '@portico/domain/attendance';
 import {useTranslation} from 'react-i18next';
 import {formatDuration, formatWeekdayDate} from '../format/index.js';
 import {useSiteOptions} from '../sites/index.js';
@@ -14,7 +14,7 @@ function getShiftNotice(t, {date, inTime, outTime}, today) {
       : null;
   }
   const isOvernight = isOvernightShift({inTime, outTime});
-  const outDate = isOvernight ? addCalendarDays(date, 1) : date;
+  const outDate = isOvernight ? addDays(date, 1) : date;
   // Wall-clock time: clients have no time-zone rules, and the server applies daylight saving.
   const minutes = countWorkedMinutes({
     inAt: `${date}T${inTime}:00Z`,

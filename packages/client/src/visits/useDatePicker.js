@@ -1,4 +1,4 @@
-import {addCalendarDays} from '@portico/domain/attendance';
+import {addDays} from '@portico/domain/attendance';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +22,7 @@ export function useDatePicker({today, initialDate = today, onChange}) {
   const date = chosenDate < today ? today : chosenDate;
   const pageIndex = Math.floor(moment(date).diff(today, 'days') / DAYS_PER_PAGE);
   const dates = Array.from({length: DAYS_PER_PAGE}, (_, index) =>
-    addCalendarDays(today, pageIndex * DAYS_PER_PAGE + index),
+    addDays(today, pageIndex * DAYS_PER_PAGE + index),
   );
 
   function selectDate(nextDate) {
@@ -38,9 +38,8 @@ export function useDatePicker({today, initialDate = today, onChange}) {
       label: formatDateRange(dates[0], dates[DAYS_PER_PAGE - 1]),
       previousLabel: t('visits.booking.previousWeek'),
       nextLabel: t('visits.booking.nextWeek'),
-      onPrevious:
-        pageIndex > 0 ? () => selectDate(addCalendarDays(date, -DAYS_PER_PAGE)) : undefined,
-      onNext: () => selectDate(addCalendarDays(date, DAYS_PER_PAGE)),
+      onPrevious: pageIndex > 0 ? () => selectDate(addDays(date, -DAYS_PER_PAGE)) : undefined,
+      onNext: () => selectDate(addDays(date, DAYS_PER_PAGE)),
     },
   };
 }

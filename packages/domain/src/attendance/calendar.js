@@ -3,7 +3,7 @@ import {DATE_FORMAT} from '../validation/index.js';
 
 const FAULTY_STATUSES = ['partial', 'absent'];
 
-export function addCalendarDays(date, dayCount) {
+export function addDays(date, dayCount) {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
 

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {ApiError} from '../errors/index.js';
-import {addCalendarDays} from './calendar.js';
+import {addDays} from './calendar.js';
 import {MAX_OPEN_SHIFT_HOURS, MIN_CHECK_OUT_INTERVAL_MINUTES} from './limits.js';
 import {getEarliestCheckOut} from './record.js';
 
@@ -11,7 +11,7 @@ function findStartedRecord(records, date) {
 /** The previous date's record, while it can still be ended and today has no check-in. */
 export function findPreviousShift(records, today, now) {
   if (findStartedRecord(records, today)) return null;
-  const previousRecord = findStartedRecord(records, addCalendarDays(today, -1));
+  const previousRecord = findStartedRecord(records, addDays(today, -1));
   return previousRecord && now < previousRecord.openUntil ? previousRecord : null;
 }
 

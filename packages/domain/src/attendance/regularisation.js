@@ -1,9 +1,9 @@
 import {ApiError} from '../errors/index.js';
-import {addCalendarDays, isFaultyDay} from './calendar.js';
+import {addDays, isFaultyDay} from './calendar.js';
 import {MAX_PENDING_REGULARISATIONS, REGULARISATION_WINDOW_DAYS} from './limits.js';
 
 export function getRegularisationWindow(today) {
-  return {from: addCalendarDays(today, -REGULARISATION_WINDOW_DAYS), to: today};
+  return {from: addDays(today, -REGULARISATION_WINDOW_DAYS), to: today};
 }
 
 export function isInRegularisationWindow(date, today) {

@@ -1,6 +1,6 @@
 import {ApiError} from '../errors/index.js';
 import {createFieldError} from '../validation/index.js';
-import {addCalendarDays} from './calendar.js';
+import {addDays} from './calendar.js';
 import {MAX_OPEN_SHIFT_HOURS} from './limits.js';
 import {getOpenUntil} from './record.js';
 
@@ -14,7 +14,7 @@ export function isOvernightShift({inTime, outTime}) {
  * `getInstant(date, time)` applies the site's time zone.
  */
 export function resolveShift({date, inTime, outTime}, now, getInstant) {
-  const outDate = isOvernightShift({inTime, outTime}) ? addCalendarDays(date, 1) : date;
+  const outDate = isOvernightShift({inTime, outTime}) ? addDays(date, 1) : date;
   const inAt = getInstant(date, inTime);
   const outAt = outTime ? getInstant(outDate, outTime) : null;
 

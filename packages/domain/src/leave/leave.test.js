@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {addCalendarDays} from '../attendance/index.js';
+import {addDays} from '../attendance/index.js';
 import {validateInput} from '../validation/index.js';
 import {
   countLeaveDays,
@@ -11,16 +11,13 @@ import {
   listYearlyCharges,
 } from './index.js';
 
-const anyDate = fc.nat(1500).map(dayCount => addCalendarDays('2026-01-01', dayCount));
+const anyDate = fc.nat(1500).map(dayCount => addDays('2026-01-01', dayCount));
 const anyWorkingWeek = fc.subarray([1, 2, 3, 4, 5, 6, 7], {minLength: 1});
 
 test('any seven consecutive dates hold each working day once', () => {
   fc.assert(
     fc.property(anyDate, anyWorkingWeek, (from, workingDays) => {
-      const dates = listWorkingDates(
-        {from, to: addCalendarDays(from, 6)},
-        {workingDays, holidayDates: []},
-      );
+      const dates = listWorkingDates({from, to: addDays(from, 6)}, {workingDays, holidayDates: []});
 
       expect(dates).toHaveLength(workingDays.length);
     }),
@@ -30,7 +27,7 @@ test('any seven consecutive dates hold each working day once', () => {
 test('the yearly charges of a range add up to its days', () => {
   fc.assert(
     fc.property(anyDate, fc.nat(365), fc.boolean(), (from, extraDayCount, halfDay) => {
-      const dates = listDates(from, addCalendarDays(from, extraDayCount));
+      const dates = listDates(from, addDays(from, extraDayCount));
 
       const total = listYearlyCharges(dates, halfDay).reduce((sum, {days}) => sum + days, 0);
 

@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
 
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
 export async function migrateDatabase(databaseUrl, logger) {
   await runner({

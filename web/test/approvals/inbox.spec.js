@@ -113,3 +113,16 @@ test('shows the list and the detail as separate pages at phone width', async ({
 
   await expect(page.getByRole('heading', {name: 'Leave request', level: 1})).toBeVisible();
 });
+
+test('keeps a typed reason when the window narrows', async ({page, server, signIn}) => {
+  const {manager, employee} = await createTeam(server);
+  await createLeaveRequest(employee);
+  await signIn(manager, '/approvals');
+  await page.getByRole('button', {name: 'Reject'}).click();
+  await page.getByLabel('Reason for rejecting').fill('Release week');
+
+  await page.setViewportSize({width: 800, height: 900});
+
+  await expect(page).toHaveTitle(/Leave request/);
+  await expect(page.getByLabel('Reason for rejecting')).toHaveValue('Release week');
+});

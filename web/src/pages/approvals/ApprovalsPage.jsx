@@ -30,33 +30,32 @@ export function ApprovalsPage() {
     <ApprovalDetail key={params.id} subject={subject} id={params.id} nextAction={nextAction} />
   );
 
-  if (detail && !isSplitView) {
-    return (
-      <Page
-        title={t(`approvals.requestTitles.${subject}`)}
-        backTo={getPath('Approvals', {subject})}
-      >
-        {detail}
-      </Page>
-    );
-  }
+  const isDetailOnly = Boolean(detail) && !isSplitView;
+  const heading = isDetailOnly
+    ? {title: t(`approvals.requestTitles.${subject}`), backTo: getPath('Approvals', {subject})}
+    : {title: t('approvals.title'), subtitle: inbox.summaryText};
 
+  // Both layouts share one element tree, so that a resize keeps an open dialog and its text.
   return (
-    <Page title={t('approvals.title')} subtitle={inbox.summaryText}>
+    <Page {...heading}>
       {isSplitView && !detail && firstItem && (
         <Navigate to={getPath('ApprovalDetail', firstItem.params)} replace />
       )}
-      <UnderlineTabs
-        label={t('approvals.inbox.subject')}
-        options={inbox.subjectOptions}
-        value={subject}
-        onChange={value => navigate(getPath('Approvals', {subject: value}))}
-      >
-        <div className={detail ? classes.split : undefined}>
-          <InboxList inbox={inbox} selectedId={params.id} className={classes.list} />
-          {detail && <Stack>{detail}</Stack>}
-        </div>
-      </UnderlineTabs>
+      <div className={isDetailOnly ? classes.detailOnly : undefined}>
+        <UnderlineTabs
+          label={t('approvals.inbox.subject')}
+          options={inbox.subjectOptions}
+          value={subject}
+          onChange={value => navigate(getPath('Approvals', {subject: value}))}
+        >
+          <div className={detail && isSplitView ? classes.split : undefined}>
+            {!isDetailOnly && (
+              <InboxList inbox={inbox} selectedId={params.id} className={classes.list} />
+            )}
+            {detail && <Stack>{detail}</Stack>}
+          </div>
+        </UnderlineTabs>
+      </div>
     </Page>
   );
 }

@@ -12,6 +12,14 @@
   overflow-y: auto;
 }
 
+.detailOnly [role='tablist'] {
+  display: none;
+}
+
+.detailOnly [role='tabpanel']:not(:empty) {
+  padding-top: 0;
+}
+
 .decisionBar {
   display: flex;
   justify-content: end;

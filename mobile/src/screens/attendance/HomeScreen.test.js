@@ -32,7 +32,7 @@ test('shows pending approvals, activities and upcoming visitors', async () => {
 
   expect(await screen.findByText('Daniel Okafor')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: '1 To approve'})).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: '1 Activities'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '1 Activity'})).toBeOnTheScreen();
 });
 
 test('charts the hours of recent days', async () => {

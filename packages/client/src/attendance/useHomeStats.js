@@ -20,7 +20,7 @@ export function useHomeStats() {
       screen: 'Activities',
       icon: 'clipboard-text-outline',
       tone: 'accent',
-      label: t('attendance.home.activities'),
+      label: t('attendance.home.activities', {count: activityCount ?? 0}),
       value: activityCount ?? UNKNOWN_COUNT_TEXT,
     },
   ];

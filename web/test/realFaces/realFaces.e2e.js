@@ -58,7 +58,9 @@ async function listSubjects() {
 }
 
 async function showSample(sample) {
-  await writeCameraVideo(CAMERA_VIDEO_PATH, await readFrames(sample));
+  // A print moves far between a sample's frames, and a capture waits for 700 ms without movement.
+  const holdSeconds = sample.isLive ? 0 : 1;
+  await writeCameraVideo(CAMERA_VIDEO_PATH, await readFrames(sample), {holdSeconds});
 }
 
 function pressButton(page, name) {

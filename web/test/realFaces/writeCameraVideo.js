@@ -50,12 +50,17 @@ function stampFrame(frame, frameIndex) {
   return stampedFrame;
 }
 
-/** Writes a YUV4MPEG2 video that cycles through `images`. Chromium reads it when a camera opens. */
-export async function writeCameraVideo(videoPath, images) {
+/**
+ * Writes a YUV4MPEG2 video that cycles through `images`, showing each for holdSeconds or else for
+ * one frame. Chromium reads it when a camera opens.
+ */
+export async function writeCameraVideo(videoPath, images, {holdSeconds = 0} = {}) {
+  const framesPerImage = Math.max(holdSeconds * FRAMES_PER_SECOND, 1);
   const frames = await Promise.all(images.map(convertToI420));
   const chunks = [`YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`];
   for (let index = 0; index < FRAME_COUNT; index++) {
-    chunks.push('FRAME\n', stampFrame(frames[index % frames.length], index));
+    const imageIndex = Math.floor(index / framesPerImage) % frames.length;
+    chunks.push('FRAME\n', stampFrame(frames[imageIndex], index));
   }
   await mkdir(path.dirname(videoPath), {recursive: true});
   // The rename leaves a camera that is still open with a complete file.

@@ -61,9 +61,9 @@ async function applyFailureLimit(context, db, person, orgId) {
 }
 
 /**
- * Decides and records a comparison inside the caller's transaction. Returns `{outcome, error,
- * attemptId}`; `error` is null only for the outcome `passed`. To refuse the request, return
- * `error` from the transaction: throwing it would roll the attempt back.
+ * Decides and records a comparison inside the caller's transaction. Returns `{outcome, error}`;
+ * `error` is null only for the outcome `passed`. To refuse the request, return `error` from the
+ * transaction: throwing it would roll the attempt back.
  */
 export async function recordFaceCheck(context, db, comparison) {
   const {personId, orgId} = comparison;
@@ -73,17 +73,17 @@ export async function recordFaceCheck(context, db, comparison) {
   const refusal = findCheckRefusal(faceState);
   if (refusal) {
     const outcome = faceState.isLocked ? 'locked' : 'not_enrolled';
-    return {outcome, error: refusal, attemptId: null};
+    return {outcome, error: refusal};
   }
   if (faceState.enrolmentId !== comparison.enrolmentId) {
     const error = new ApiError('FACE_TEMPLATE_CHANGED', 'the enrolment changed during the check');
-    return {outcome: 'template_changed', error, attemptId: null};
+    return {outcome: 'template_changed', error};
   }
 
   const attempt = await recordAttempt(context, db, {...comparison, person});
-  if (attempt.outcome === 'passed') return {outcome: 'passed', error: null, attemptId: attempt.id};
+  if (attempt.outcome === 'passed') return {outcome: 'passed', error: null};
 
   const remainingAttempts = await applyFailureLimit(context, db, person, orgId);
   const error = createAttemptError(attempt, remainingAttempts);
-  return {outcome: attempt.outcome, error, attemptId: attempt.id};
+  return {outcome: attempt.outcome, error};
 }
